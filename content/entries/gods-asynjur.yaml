@@ -72,7 +72,7 @@
   englishName: Skadi
   altNames: [Skathi, Skade, Öndurdís]
   pronunciation: SKAH-thee (th as in “this”)
-  emblem: mountaintop
+  emblem: skis
   summary: Giant’s daughter who hunts on skis and married among the gods
   role: Skiing, hunting, the mountains
   position: A giantess by birth, counted among the Ásynjur
