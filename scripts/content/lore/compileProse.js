@@ -1,0 +1,44 @@
+import { CITATION_MARKUP } from '../schemas/fields.js';
+import { buildNamePattern, splitAtNames } from './splitAtNames.js';
+
+const HEADING_PREFIX = '## ';
+
+/**
+ * Compiles prose with one paragraph per line and [[passage id]] citations. The first mention of each
+ * of linkedEntries becomes a link. Returns { paragraphs, plainText, citations }.
+ */
+export function compileProse(source, { resolver, location, linkedEntries = [], ownTitle }) {
+  const unlinkedIdsByTitle = new Map(linkedEntries.map((entry) => [entry.title, entry.id]));
+  // A namesake of the subject would otherwise capture the subject's own name.
+  unlinkedIdsByTitle.delete(ownTitle);
+  const namePattern = buildNamePattern([...unlinkedIdsByTitle.keys(), ...(ownTitle ? [ownTitle] : [])]);
+  const citationsById = new Map();
+
+  function takeEntryId(title) {
+    const entryId = unlinkedIdsByTitle.get(title);
+    unlinkedIdsByTitle.delete(title);
+    return entryId;
+  }
+
+  function compileCitation(passageId) {
+    const { citation } = resolver.resolvePassage(passageId, location);
+    citationsById.set(passageId, { passageId, citation });
+    return { passageId, citation };
+  }
+
+  function compileParagraph(line) {
+    if (line.startsWith(HEADING_PREFIX)) {
+      return { heading: line.slice(HEADING_PREFIX.length) };
+    }
+    // split() puts the captured passage ids at the odd indexes.
+    const segments = line
+      .split(CITATION_MARKUP)
+      .flatMap((part, index) => (index % 2 === 1 ? compileCitation(part) : splitAtNames(part, namePattern, takeEntryId)));
+    return { segments };
+  }
+
+  const lines = source.split('\n').filter((line) => line.trim() !== '');
+  const paragraphs = lines.map(compileParagraph);
+  const plainText = lines.map((line) => line.replace(HEADING_PREFIX, '').replace(CITATION_MARKUP, '')).join('\n');
+  return { paragraphs, plainText, citations: [...citationsById.values()] };
+}
