@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import { READING_LINE_HEIGHT_RATIO } from '../../constants/typography.js';
+import { useSetting } from './useSetting.js';
+
+/** The fontSize and lineHeight for the user's reading size. */
+export function useReadingStyle() {
+  const fontSize = useSetting('readingFontSize');
+  return useMemo(
+    () => ({ fontSize, lineHeight: Math.round(fontSize * READING_LINE_HEIGHT_RATIO) }),
+    [fontSize],
+  );
+}
