@@ -1,0 +1,30 @@
+import { Text } from 'react-native';
+
+import { MAX_COMPACT_FONT_SCALE } from '../constants/theme.js';
+import { TEXT_PRESETS } from '../constants/typography.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
+
+/** color is a theme token. isCompact limits font scaling, for a label inside a fixed-size control. */
+export function AppText({
+  preset = 'body',
+  color = 'textPrimary',
+  align,
+  isCompact,
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+      style={[TEXT_PRESETS[preset], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+/** A run inside an AppText. It inherits every style that it does not set. */
+export function TextSpan({ color, style, ...textProps }) {
+  const { colors } = useTheme();
+  return <Text style={[color && { color: colors[color] }, style]} {...textProps} />;
+}

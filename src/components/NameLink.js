@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../utils/hooks/useTheme.js';
+import { TextSpan } from './AppText.js';
+
+/** A tappable name inside running text. */
+export function NameLink({ children, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <TextSpan
+      role="link"
+      onPress={onPress}
+      style={[styles.link, { textDecorationColor: colors.accent }]}
+    >
+      {children}
+    </TextSpan>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
+import { AppTextInput } from './AppTextInput.js';
+import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
+
+/** label is also the placeholder. */
+export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surfaceRaised }, style]}>
+      <Icon name="search" size={19} color="textSecondary" />
+      <AppTextInput
+        label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== '' && (
+        <IconButton
+          label="Clear search"
+          icon="close-circle"
+          size={19}
+          color="textSecondary"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingLeft: SPACING.large,
+    borderRadius: RADII.pill,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: 46, fontSize: 17 },
+});

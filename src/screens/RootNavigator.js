@@ -1,0 +1,44 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ROUTES } from '../constants/routes.js';
+import { BIND_RUNE_SCREENS } from './runes/bindRune/screens.js';
+import { CALENDAR_SCREENS } from './calendar/screens.js';
+import { COMPASS_SCREENS } from './compass/screens.js';
+import { JOURNAL_SCREENS } from './journal/screens.js';
+import { LORE_SCREENS } from './lore/screens.js';
+import { PERSONAL_DATA_SCREENS } from './personalData/screens.js';
+import { QUIZ_SCREENS } from './quiz/screens.js';
+import { RUNE_SCREENS } from './runes/screens.js';
+import { TabNavigator } from './TabNavigator.js';
+
+const Stack = createStackNavigator();
+
+const SCREENS = {
+  [ROUTES.tabs]: TabNavigator,
+  ...BIND_RUNE_SCREENS,
+  ...CALENDAR_SCREENS,
+  ...COMPASS_SCREENS,
+  ...JOURNAL_SCREENS,
+  ...LORE_SCREENS,
+  ...PERSONAL_DATA_SCREENS,
+  ...QUIZ_SCREENS,
+  ...RUNE_SCREENS,
+};
+
+export function RootNavigator() {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        ...(isMotionReduced && { animation: 'none' }),
+      }}
+    >
+      {Object.entries(SCREENS).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function DamagedDatabaseFrame({ children }) {
+  return children;
+}

@@ -1,0 +1,1 @@
+export const BIND_RUNE_SCREENS = {};
