@@ -1,0 +1,60 @@
+import { SETTINGS_STORAGE_KEY } from '../../src/constants/settings.js';
+
+export const DEVICES = {
+  phone: { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 24 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  tablet: {
+    viewport: { width: 820, height: 1180 },
+    insets: { top: 24, bottom: 20 },
+    settings: { readingFontSize: 28 },
+  },
+};
+
+const DEFAULT_TIMEOUT_MS = 45_000;
+
+/**
+ * Opens the app with empty storage. parameters go into the URL (see dev/scenario.js) and settings are
+ * stored first. Returns the page and problems, which collects console errors and external requests.
+ */
+export async function openApp(
+  browser,
+  serverUrl,
+  { device = DEVICES.phone, parameters, settings } = {},
+) {
+  const context = await browser.newContext({
+    viewport: device.viewport,
+    deviceScaleFactor: 2,
+    timezoneId: 'Europe/Oslo',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  context.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
+  const storedSettings = JSON.stringify({
+    hasSeenIntroduction: true,
+    ...device.settings,
+    ...settings,
+  });
+  await context.addInitScript(
+    ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
+    [SETTINGS_STORAGE_KEY, storedSettings],
+  );
+
+  const problems = [];
+  const page = await context.newPage();
+  page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
+  page.on(
+    'console',
+    (message) => message.type() === 'error' && problems.push(`console error: ${message.text()}`),
+  );
+  context.on('request', (request) => {
+    if (request.url().startsWith('http') && !request.url().startsWith(`${serverUrl}/`)) {
+      problems.push(`external request: ${request.url()}`);
+    }
+  });
+
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+  await page.goto(
+    `${serverUrl}/?${new URLSearchParams({ now: '2027-01-11T09:41', ...parameters })}`,
+  );
+  return { page, problems };
+}
