@@ -71,7 +71,7 @@
   englishName: Aegir
   altNames: [Hlér, Gymir, Egir]
   pronunciation: AG-ir
-  emblem: wave-crest
+  emblem: wave-strike
   summary: Giant of the sea, who brews ale for the gods and hosts their feasts
   role: The sea, brewing, hospitality
   position: A giant, yet host and guest of the Æsir
