@@ -22,6 +22,7 @@
     - rune-poems/old-english-rune-poem/1
     - rune-poems/norwegian-rune-poem/1
     - rune-poems/icelandic-rune-poem/1
+  relatedRuneIds: [younger-fe, anglosaxon-feoh]
   linkedIds: [runes, freyr, njordr, audhumla]
   source: The three rune poems; Hávamál; Gummarp stone (DR 358)
 
@@ -49,6 +50,7 @@
     - rune-poems/old-english-rune-poem/2
     - rune-poems/norwegian-rune-poem/2
     - rune-poems/icelandic-rune-poem/2
+  relatedRuneIds: [younger-ur, anglosaxon-ur]
   linkedIds: [runes, audhumla]
   source: The three rune poems; Caesar, Gallic War 6.28
 
@@ -76,6 +78,7 @@
     - rune-poems/old-english-rune-poem/3
     - rune-poems/norwegian-rune-poem/3
     - rune-poems/icelandic-rune-poem/3
+  relatedRuneIds: [younger-thurs, anglosaxon-thorn]
   linkedIds: [runes, giants, gerdr, skirnir, thor]
   source: The three rune poems; Skírnismál
 
@@ -103,6 +106,7 @@
     - rune-poems/old-english-rune-poem/4
     - rune-poems/norwegian-rune-poem/4
     - rune-poems/icelandic-rune-poem/4
+  relatedRuneIds: [younger-oss, anglosaxon-os, anglosaxon-ac, anglosaxon-aesc]
   linkedIds: [runes, odin, aesir, mead-of-poetry, woden]
   source: The three rune poems; Lindholm amulet (DR 261)
 
@@ -130,6 +134,7 @@
     - rune-poems/old-english-rune-poem/5
     - rune-poems/norwegian-rune-poem/5
     - rune-poems/icelandic-rune-poem/5
+  relatedRuneIds: [younger-reid, anglosaxon-rad]
   linkedIds: [runes, sleipnir, vegvisir]
   source: The three rune poems; Øvre Stabu spearhead
 
@@ -148,7 +153,7 @@
     The sixth rune wrote k. In the earliest inscriptions it is a small angle, shorter than its neighbours and much like a Roman C. Later carvers gave it an upright stave, in different ways in England and Scandinavia. It stands in the first word of the inscription on the golden horn of Gallehus, from about AD 400: ek, “I”.
     Its original name is uncertain, because the sources disagree. In England it was cēn, “torch”, which the poem describes burning pale and bright where princes rest indoors. [[rune-poems/old-english-rune-poem/6]] In Scandinavia it was kaun, “sore” or “boil”. The Norwegian poem calls that the curse of children, [[rune-poems/norwegian-rune-poem/6]] and the Icelandic poem adds that it is the house of rotting flesh. [[rune-poems/icelandic-rune-poem/6]]
     Scholars most often reconstruct kaunan, following the Norse evidence, and mark it as doubtful. The popular name Kenaz is built on the English word.
-  meaning: "Modern practice has chosen the torch. Kenaz is read as fire under control: the lamp, the hearth and the forge, and so knowledge, skill and creative work. It is taken to mean that something is becoming clear, or that an idea is ready to be made into a thing. Some readers keep the Norse sore in view as well, as a trouble that has to be brought into the light before it can mend."
+  meaning: "Modern practice has chosen the torch. Kenaz is read as fire under control: the lamp, the hearth and the forge, and so knowledge, skill and creative work. It is taken to mean that something is becoming clear, or that an idea is ready to be made into a thing. Some readers keep the Norse sore in view as well, as a trouble that has to be brought into the light before it can mend. It is a favourite emblem of artists and craftspeople."
   reversedMeaning: "Turned about, Kenaz is read nowadays as a torch burning low: a spell without ideas, an enthusiasm that has cooled, or a matter not yet understood. Readers also take it as the natural end of one interest, which frees fuel for another."
   reading: A torch lights only the next few steps, and that is enough to work by. Take one thing that puzzles you and look at it closely, or ask to be shown. Then make something with your hands, however rough, and learn from how it turns out.
   reversedReading: If the spark is missing, stop striking at it. Clear your bench, put away a project that you no longer love, and go and look at someone else’s good work. You are allowed not to know yet what you will make next.
@@ -157,6 +162,7 @@
     - rune-poems/old-english-rune-poem/6
     - rune-poems/norwegian-rune-poem/6
     - rune-poems/icelandic-rune-poem/6
+  relatedRuneIds: [younger-kaun, anglosaxon-cen]
   linkedIds: [runes, volundr]
   source: The three rune poems; Gallehus horn (DR 12)
 
@@ -181,6 +187,7 @@
   birthReading: Gebo, the gift, is the rune of those born from 28 September to 12 October. It is said today to mark a natural partner and host, who remembers what people like and feels it keenly when things are unfair. You probably do your best work with someone beside you. Give because you want to, and say aloud what you would like in return.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/7
+  relatedRuneIds: [anglosaxon-gyfu]
   linkedIds: [runes, hospitality, blot, gefjun]
   source: Old English Rune Poem; Hávamál; Kragehul spear shaft (DR 196); Undley bracteate
 
@@ -199,13 +206,14 @@
     The eighth rune closes the first of the futhark’s three groups. It wrote w, and its name is reconstructed as wunjō, “joy”, a relative of German Wonne and of the first half of English “winsome”. The shape is a stave with a small pointed or rounded pocket at the top.
     It appears twice on the golden horn of Gallehus, made in about AD 400: in the name Hlewagastiz and in the verb tawido, “I made”. Scandinavia later gave it up and used the u-rune for the sound. In England it had a second career, for scribes took it into the Roman alphabet as the letter wynn, and used it until about 1300.
     Only the Old English poem describes it, and its idea of happiness is a modest and practical one. Joy belongs to the person who knows little of pain or sorrow, and who has prosperity and the plenty of towns. [[rune-poems/old-english-rune-poem/8]]
-  meaning: "Modern readers take Wunjo as contentment, above all the shared kind: a household at peace, a team that gets on, work that has come right. Many see a banner in its shape, with people gathered beneath it. It is counted among the most welcome runes in a reading, and is taken as a reminder to notice good times while they last and to know what enough looks like."
+  meaning: "Modern readers take Wunjo as contentment, above all the shared kind: a household at peace, a team that gets on, work that has come right. Many see a banner in its shape, with people gathered beneath it. It is counted among the most welcome runes in a reading, and is taken as a reminder to notice good times while they last and to know what enough looks like. It is often carved on wedding and housewarming gifts."
   reversedMeaning: "Wunjo reversed is read today as joy at a distance: feeling out of step with your people, putting on a cheerful face, or postponing pleasure until everything is perfect. Readers treat it as a passing mood that asks for honesty and company."
   reading: Something in your life is going well enough that you have stopped noticing it. Find it and give it a few minutes of your full attention. Then tell the person who has a share in it. Good news and good food both improve when passed round.
   reversedReading: You do not have to feel more cheerful than you are. Tell one trusted person how things really stand. Then pick a small pleasure that you have been saving until you deserve it, and have it today, with the work still unfinished.
   birthReading: If your birthday falls from 13 to 27 October, your rune is Wunjo, joy. Modern readers picture someone who draws a group together, smooths quarrels and finds a reason to celebrate in a thin week. People may feel at home wherever you are. Remember that keeping everyone happy is not your job, and that your friends want your grey days too.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/8
+  relatedRuneIds: [anglosaxon-wynn]
   linkedIds: [runes, sumbel]
   source: Old English Rune Poem; Gallehus horn (DR 12)
 
@@ -232,6 +240,7 @@
     - rune-poems/old-english-rune-poem/9
     - rune-poems/norwegian-rune-poem/7
     - rune-poems/icelandic-rune-poem/7
+  relatedRuneIds: [younger-hagall, anglosaxon-haegl]
   linkedIds: [runes, fimbulvetr]
   source: The three rune poems; Vimose comb
 
@@ -250,7 +259,7 @@
     The tenth rune, a stave crossed by one slanting stroke, wrote n. Its name is reconstructed as naudiz, the ancestor of English “need”, though the old word was harsher and covered distress and compulsion too. The shape hardly changed in a thousand years of use.
     The Norwegian poem says that need leaves scant choices, and pictures a naked man in the frost. [[rune-poems/norwegian-rune-poem/8]] The Icelandic poem thinks of a slave woman and of wet, weary work. [[rune-poems/icelandic-rune-poem/8]] Only the English poet finds some good in it: need is tight about the chest, yet it can become a help and a healing to those who listen to it in time. [[rune-poems/old-english-rune-poem/10]]
     It is one of the very few runes that the Poetic Edda names for a magical use. The Valkyrie Sigrdrífa tells Sigurðr to guard against a woman’s betrayal by carving ale runes on the horn and on the back of his hand, and marking Nauðr on his nail. [[poetic-edda/sigrdrifumal/7]]
-  meaning: Modern readers understand Nauthiz as constraint and what it teaches. They often see two sticks in its shape, rubbed together to kindle a need-fire, and so read it as the resourcefulness that comes of having too little. It is taken to advise patience, thrift and an honest sorting of needs from wishes. A limit, on this view, shows you where to put your effort.
+  meaning: Modern readers understand Nauthiz as constraint and what it teaches. They often see two sticks in its shape, rubbed together to kindle a need-fire, and so read it as the resourcefulness that comes of having too little. It is taken to advise patience, thrift and an honest sorting of needs from wishes. A limit, on this view, shows you where to put your effort, and which of your wants can wait.
   symmetryNote: The crossing stroke of Nauthiz slants the same way after a half turn, so it is given no reversed meaning here. Some modern books reverse it all the same.
   reading: Write down what you want from the present situation, then underline only what you need. Attend to that first, while it is still small. If you are short of time or means, ask what could be done with just the things already in your hands.
   birthReading: Born from 13 to 27 November, you come under Nauthiz, need. Readers now describe its people as resourceful and clear-sighted, able to make a fire from two sticks and to tell the essential from the merely nice. You may trust what you have earned more than what is offered. Practise asking for help early, and enjoy plenty when it comes.
@@ -258,6 +267,7 @@
     - rune-poems/old-english-rune-poem/10
     - rune-poems/norwegian-rune-poem/8
     - rune-poems/icelandic-rune-poem/8
+  relatedRuneIds: [younger-naudr, anglosaxon-nyd]
   linkedIds: [runes, sigrdrifa, norns]
   source: The three rune poems; Sigrdrífumál
 
@@ -284,6 +294,7 @@
     - rune-poems/old-english-rune-poem/11
     - rune-poems/norwegian-rune-poem/9
     - rune-poems/icelandic-rune-poem/9
+  relatedRuneIds: [younger-iss, anglosaxon-is]
   linkedIds: [runes, niflheimr, creation]
   source: The three rune poems; Hávamál
 
@@ -310,6 +321,7 @@
     - rune-poems/old-english-rune-poem/12
     - rune-poems/norwegian-rune-poem/10
     - rune-poems/icelandic-rune-poem/10
+  relatedRuneIds: [younger-ar, anglosaxon-ger]
   linkedIds: [runes, freyr, frodi, blot]
   source: The three rune poems; Stentoften stone (DR 357)
 
@@ -328,7 +340,7 @@
     The thirteenth rune is a puzzle. Its name is reconstructed as īwaz or eihwaz, “yew”, but the sound that it first wrote is disputed. It was probably a vowel near i or e, and runologists write it ï. It is rare in actual words, and may have been nearly redundant from the start.
     One of its few early uses is on an ankle bone from a fifth-century cremation urn at Caistor-by-Norwich. The bone, probably a gaming piece, reads raïhan, “roe deer”, the animal that it came from.
     The Old English poem describes the yew as rough outside, hard and firm in the soil, a keeper of fire and a joy on the family land. [[rune-poems/old-english-rune-poem/13]] Scandinavia dropped this rune, but the name of the tree, ýr, is attached to another one there. Under that name the Norwegian poem praises the greenest tree in winter, [[rune-poems/norwegian-rune-poem/16]] and the Icelandic poem thinks of a bent bow. [[rune-poems/icelandic-rune-poem/16]]
-  meaning: Modern readers draw on the tree itself, which is evergreen, poisonous, springy enough for bows and able to live for many centuries. Eihwaz is read as endurance, and as the kind of change in which one thing ends so that another can grow. Many identify its upright line with Yggdrasil, joining the worlds above and below, although the Eddas call that tree an ash.
+  meaning: Modern readers draw on the tree itself, which is evergreen, poisonous, springy enough for bows and able to live for many centuries. Eihwaz is read as endurance, and as the kind of change in which one thing ends so that another can grow. Many identify its upright line with Yggdrasil, joining the worlds above and below, although the Eddas call that tree an ash. In a reading it is taken to advise holding firm and thinking of the long term.
   symmetryNote: Eihwaz has a hook at each end, pointing opposite ways, so that root and crown swap without altering the sign. Readers accordingly give it a single meaning.
   reading: A bow is useful because it bends and does not break. Consider where you could give a little without leaving your ground. Recall something hard that you have already come through, and what held you up then. That root is still there for you to use.
   birthReading: Eihwaz, the yew, stands across the turn of the year, from 28 December to 12 January. Modern readers give it to people with deep roots and long sight, who stay green when others wilt and do not shy from serious subjects. You may have seemed old for your age as a child. Keep some spring in the wood, for endurance can harden into stubbornness.
@@ -336,6 +348,7 @@
     - rune-poems/old-english-rune-poem/13
     - rune-poems/norwegian-rune-poem/16
     - rune-poems/icelandic-rune-poem/16
+  relatedRuneIds: [anglosaxon-eoh]
   linkedIds: [runes, yggdrasil, ullr]
   source: The three rune poems; Caistor-by-Norwich astragalus
 
@@ -361,6 +374,7 @@
   birthReading: "The days from 13 to 27 January belong to Perthro, the rune whose name no one can translate. Fittingly, its people are described today as hard to sum up: curious, playful, good with a secret and quick to spot a pattern. You may be more at ease with uncertainty than most. Trust your hunches enough to test them, and show your hand now and then."
   poemPassageIds:
     - rune-poems/old-english-rune-poem/14
+  relatedRuneIds: [anglosaxon-peord]
   linkedIds: [runes, norns, wyrd]
   source: Old English Rune Poem; Kylver stone (G 88); Salzburg-Vienna Alcuin manuscript
 
@@ -386,6 +400,7 @@
   birthReading: Algiz watches over birthdays from 28 January to 11 February. In modern rune lore it marks the guardian, the one who senses a change in the room first and counts heads on the way home. People probably feel safe with you without knowing why. Take your turn off watch as well, and trust those you love to meet some weather by themselves.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/15
+  relatedRuneIds: [younger-yr, anglosaxon-eolhx]
   linkedIds: [runes, heimdallr, misuse-of-runes, alcis]
   source: Old English Rune Poem; Gallehus horn (DR 12)
 
@@ -412,6 +427,7 @@
     - rune-poems/old-english-rune-poem/16
     - rune-poems/norwegian-rune-poem/11
     - rune-poems/icelandic-rune-poem/11
+  relatedRuneIds: [younger-sol, anglosaxon-sigel]
   linkedIds: [runes, sol, sunna, misuse-of-runes]
   source: The three rune poems
 
@@ -439,6 +455,7 @@
     - rune-poems/old-english-rune-poem/17
     - rune-poems/norwegian-rune-poem/12
     - rune-poems/icelandic-rune-poem/12
+  relatedRuneIds: [younger-tyr, anglosaxon-tir]
   linkedIds: [runes, tyr, tiw, fenrir, oaths, misuse-of-runes]
   source: The three rune poems; Sigrdrífumál; Gylfaginning; Lindholm amulet (DR 261); Kylver stone (G 88)
 
@@ -457,7 +474,7 @@
     The eighteenth rune wrote b, and is all but identical to the Roman capital B. Its name is reconstructed as berkanan, “birch” or “birch twig”, from Old Norse bjarkan and Old English beorc. When Scandinavia gave up the p-rune, this one did the work of both.
     The Norwegian poem calls birch the branch greenest in leaf, and then remarks that Loki had luck with his deceit. [[rune-poems/norwegian-rune-poem/13]] The Icelandic poem describes a leafy branch, a little tree and youthful wood. [[rune-poems/icelandic-rune-poem/13]] The English stanza is odder. Its tree has no fruit, puts out shoots without seed and touches the sky with its crown, which some scholars think is a better description of a poplar. [[rune-poems/old-english-rune-poem/18]]
     The poems speak only of a tree. None of them mentions a goddess, a mother or a birth, and no birch goddess is recorded in any early source.
-  meaning: The birch is among the first trees to colonise bare ground and to come into leaf, and modern readers make Berkano the rune of beginnings and of the care that they need. Many see a pregnant figure in its outline, and link it with motherhood and with Frigg or Iðunn. It is read as family, recovery and quiet growth, and as a sign that something young should be sheltered until it can stand alone.
+  meaning: The birch is among the first trees to colonise bare ground and to come into leaf, and modern readers make Berkano the rune of beginnings and of the care that they need. Many see a pregnant figure in its outline, and link it with motherhood and with Frigg or Iðunn. It is read as family, recovery and quiet growth, and as a sign that something young should be sheltered until it can stand alone. People often choose it to mark a birth or a new home.
   reversedMeaning: A reversed Berkano suggests to modern readers that growth is being cramped, whether by neglect or by too much fussing. It is also linked with small frictions at home. The question that it raises is what conditions the young thing really needs.
   reading: Something new in your life is still at the seedling stage. Give it a little regular care, and do not dig it up to inspect the roots or show it to harsh judges yet. Ask what would help you grow too, and arrange one piece of that.
   reversedReading: If something is not thriving, look at the soil before you blame the plant. It may want more room, more time or less of your attention. Check whether you have been tending everyone else, and take an hour for your own patch.
@@ -466,6 +483,7 @@
     - rune-poems/old-english-rune-poem/18
     - rune-poems/norwegian-rune-poem/13
     - rune-poems/icelandic-rune-poem/13
+  relatedRuneIds: [younger-bjarkan, anglosaxon-beorc]
   linkedIds: [runes, frigg, idunn]
   source: The three rune poems
 
@@ -484,13 +502,14 @@
     The nineteenth rune looks like a Roman M but wrote the vowel e. Its name is reconstructed as ehwaz, “horse”, an ancient word related to Latin equus and to the name of the Gaulish goddess Epona. It is common in early inscriptions, since so many begin with ek, “I”, as in the formula ek erilaz, in which the carver gives what seems to be a title.
     The Viking Age futhark dropped it and usually wrote the sound with the i-rune, so there is no Norse stanza. The Old English poem calls the horse the joy of princes, proud on its hooves while rich riders talk around it, and always a comfort to the restless. [[rune-poems/old-english-rune-poem/19]]
     Horses mattered in religion too. Tacitus (Germania 10) says that white horses were kept in sacred groves, and that priests and kings took omens from their neighing and snorting. He does not connect this with any letter.
-  meaning: "Where Raidho is the journey, modern readers make Ehwaz the bond between horse and rider: two different creatures who go further together because each trusts the other. Some see two horses nose to nose in its shape. It is read as loyalty, cooperation and steady progress, and is often taken to point to a close colleague or partner, or to a move that is best made in company."
+  meaning: "Where Raidho is the journey, modern readers make Ehwaz the bond between horse and rider: two different creatures who go further together because each trusts the other. Some see two horses nose to nose in its shape. It is read as loyalty, cooperation and steady progress, and is often taken to point to a close colleague or partner, or to a move that is best made in company. Some couples take it as their emblem."
   reversedMeaning: "Upside down, Ehwaz is read today as horse and rider at odds: partners moving at different speeds, trust that needs repair, or restlessness with nowhere to go. Readers suggest slackening the reins and finding out what the other party wants."
   reading: Think about who is travelling with you in this. Tell them where you hope to go, and ask how the pace feels from their side. Hand over one thing that you usually keep hold of. Trust is built by small signals, answered reliably.
   reversedReading: If you and someone else keep pulling different ways, stop and dismount for a moment. Ask what they can see that you cannot. And if you are itching for a change, work out what you would be going towards before you saddle up.
   birthReading: Ehwaz, the horse, carries those born from 30 March to 13 April. Readers today describe a loyal and responsive companion, quick to sense a mood and unhappy when stabled too long. You may find that the right partner doubles what you can do. Choose with care whom you carry, and make sure that you have a say in the direction.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/19
+  relatedRuneIds: [anglosaxon-eh]
   linkedIds: [runes, sleipnir, grani, epona, hengest-and-horsa]
   source: Old English Rune Poem; Tacitus, Germania 10
 
@@ -517,6 +536,7 @@
     - rune-poems/old-english-rune-poem/20
     - rune-poems/norwegian-rune-poem/14
     - rune-poems/icelandic-rune-poem/14
+  relatedRuneIds: [younger-madr, anglosaxon-mann]
   linkedIds: [runes, mannus, askr-and-embla]
   source: The three rune poems; Hávamál; Tacitus, Germania 2
 
@@ -534,7 +554,7 @@
   history: |
     The twenty-first rune, a stave with one drooping branch, wrote l. Its name is usually reconstructed as laguz, “water”, on which the English and Norse poems agree. The English one is a nervous passenger’s view: the sea seems endless, the waves terrify and the ship ignores its bridle. [[rune-poems/old-english-rune-poem/21]] The Norwegian poem describes a torrent falling from a mountain, [[rune-poems/norwegian-rune-poem/15]] and the Icelandic poem a welling lake, a wide cauldron and the ground of fish. [[rune-poems/icelandic-rune-poem/15]]
     Some scholars argue that the older name was laukaz, “leek”. That word is stamped on a number of gold pendants of the fifth and sixth centuries, apparently as a charm for health or growth, and a bone scraper from Fløksand in Norway reads lina laukaz, “linen, leek”. The plant kept its reputation: Sigrdrífumál advises dropping a leek into a drink to guard against harm. [[poetic-edda/sigrdrifumal/8]]
-  meaning: "For modern readers Laguz is everything that water suggests: feeling, dreams, intuition and what lies below the surface of the mind. It is taken to advise going with a current instead of fighting it, and finding a way round an obstacle as a stream does. Those who favour the leek add the idea of quick, green growth. The rune is also associated with sea journeys, and with setting out before you can see the far shore."
+  meaning: "For modern readers Laguz is everything that water suggests: feeling, dreams, intuition and what lies below the surface of the mind. It is taken to advise going with a current instead of fighting it, and finding a way round an obstacle as a stream does. Those who favour the leek add the idea of quick, green growth. The rune is also associated with sea journeys, and with setting out before you can see the far shore. In a reading it asks what you sense but have not yet put into words."
   reversedMeaning: "Laguz reversed is read nowadays as water that is either stagnant or in flood: feelings held back too long, or running so high that they blur judgement. Readers also take it as a hint that a wish is being mistaken for an intuition."
   reading: Before you reason any further, notice how you feel about the matter, and give the feeling a name. If one way is blocked, look for where things are already moving easily. Spend a little time beside water if you can, and let your thoughts drift.
   reversedReading: Stirred water clears when it is left to stand. If feelings are running high, write them down and put off the decision until you have slept. Then check your hunch against one solid fact, and see whether the two agree.
@@ -543,6 +563,7 @@
     - rune-poems/old-english-rune-poem/21
     - rune-poems/norwegian-rune-poem/15
     - rune-poems/icelandic-rune-poem/15
+  relatedRuneIds: [younger-logr, anglosaxon-lagu]
   linkedIds: [runes, njordr, aegir, ran]
   source: The three rune poems; Sigrdrífumál; Fløksand scraper
 
@@ -567,6 +588,7 @@
   birthReading: Ingwaz, the seed, belongs to 14 to 28 May, when northern fields are growing fast. Modern readers describe a grounded, peaceable person who mulls things over in private and then produces them whole. You may make any place feel settled just by living in it. Keep your own pace, but notice when a plan is ripe and only comfort is holding it back.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/22
+  relatedRuneIds: [anglosaxon-ing]
   linkedIds: [runes, ing, freyr, nerthus]
   source: Old English Rune Poem; Lokasenna; Tacitus, Germania 2 and 40
 
@@ -585,12 +607,13 @@
     This rune wrote d, and also the soft sound in English “father”. Its name is reconstructed as dagaz, “day”. Its place in the row varies: the Kylver stone, from about AD 400, has it twenty-third, but the Grumpan bracteate puts it last, and so does the Old English poem among the original twenty-four.
     English scribes sometimes used the rune as shorthand for the word “day”. Scandinavia dropped it before the Viking Age and let the t-rune write d as well, so it has no Norse stanza. The English poem calls day the Lord’s messenger, a glorious light that brings mirth and hope to fortunate and wretched alike. [[rune-poems/old-english-rune-poem/24]]
     In Norse myth Day is a person, though nothing ties him to the rune. Snorri says that he is the son of Night, and rides round the earth on a horse whose mane lights the sky. [[prose-edda/gylfaginning/10/2]] The Valkyrie Sigrdrífa hails him when she wakes. [[poetic-edda/sigrdrifumal/3]]
-  meaning: "Modern readers concentrate on the moment of dawn, and take Dagaz as a breakthrough: the point at which you suddenly see what was there all along. Its two matching halves are read as night and day meeting, and so as opposites held in balance. It is counted a hopeful rune, associated with fresh starts, plain dealing and the kind of change that comes from understanding something differently."
+  meaning: "Modern readers concentrate on the moment of dawn, and take Dagaz as a breakthrough: the point at which you suddenly see what was there all along. Its two matching halves are read as night and day meeting, and so as opposites held in balance. It is counted a hopeful rune, associated with fresh starts, plain dealing and the kind of change that comes from understanding something differently. Some use it as a sign for morning meditation."
   symmetryNote: The two wings of Dagaz mirror each other from side to side and from top to bottom. No way of turning it over makes a different sign, so it is always read upright.
   reading: Look at an old problem as though you had woken up to it for the first time. What is obvious now that was not when you began? Do one thing differently this morning, or tomorrow at first light, without waiting for a better date.
   birthReading: Dagaz, day, fills 14 to 28 June, the time of the longest northern light, and completes the modern runic year. It is said to mark a frank and hopeful nature, able to see both sides and to begin again without a grudge. Your changes may look sudden to others. Be patient with people for whom the dawn comes more slowly.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/24
+  relatedRuneIds: [anglosaxon-daeg]
   linkedIds: [runes, dagr, dellingr, skinfaxi]
   source: Old English Rune Poem; Gylfaginning; Sigrdrífumál; Kylver stone (G 88); Grumpan bracteate
 
@@ -616,5 +639,6 @@
   birthReading: Othala, the homestead, is the rune of birthdays from 29 May to 13 June. Modern readers see a keeper in it, the one who has the photographs, knows the stories and lays an extra place at the table. You probably build things to last. Hand on the best of what you were given, let the rest go, and keep the gate open to newcomers.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/23
+  relatedRuneIds: [anglosaxon-ethel]
   linkedIds: [runes, beowulf, misuse-of-runes]
   source: Old English Rune Poem; Kylver stone (G 88); Thorsberg chape (DR 7)
