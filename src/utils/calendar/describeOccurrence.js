@@ -1,0 +1,47 @@
+import { TRADITION_LABELS } from '../../constants/lore.js';
+import { countDaysBetween } from './gregorianDates.js';
+import { formatLocalDate } from './localDate.js';
+import { isUserEvent } from './occurrences.js';
+
+export function getTraditionLabel(event) {
+  return isUserEvent(event) ? 'Your event' : TRADITION_LABELS[event.tradition];
+}
+
+export function describeDayOffset(dayCount) {
+  const nearbyLabels = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+  const dayCountText = `${Math.abs(dayCount).toLocaleString('en-GB')} days`;
+  return nearbyLabels[dayCount] ?? (dayCount > 0 ? `In ${dayCountText}` : `${dayCountText} ago`);
+}
+
+/** Such as "Day 2 of 3". It is null unless localDate is within a feast of several days. */
+export function describeFeastDay({ event, startDate, endDate }, localDate) {
+  const isUnderWay = startDate < endDate && startDate <= localDate && localDate <= endDate;
+  return isUnderWay
+    ? `Day ${countDaysBetween(startDate, localDate) + 1} of ${event.durationDays}`
+    : null;
+}
+
+export function describeCountdown(occurrence, today) {
+  return (
+    describeFeastDay(occurrence, today) ??
+    describeDayOffset(countDaysBetween(today, occurrence.startDate))
+  );
+}
+
+/** Such as "22–24 January 2027" or "28 June – 11 July 2029". */
+export function formatDateRange({ startDate, endDate }) {
+  const endText = formatLocalDate(endDate, 'D MMMM YYYY');
+  if (startDate === endDate) {
+    return endText;
+  }
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
+    return `${formatLocalDate(startDate, 'D')}–${endText}`;
+  }
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatLocalDate(startDate, isSameYear ? 'D MMMM' : 'D MMMM YYYY')} – ${endText}`;
+}
+
+/** Joins the details that are present. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
