@@ -395,7 +395,7 @@ texts:
     introduction: King Fróði of Denmark owns a hand mill that grinds out whatever is asked of it, and he buys two slave women strong enough to turn it. He never asks who they are, and he never lets them rest. Fenja and Menja begin by singing him wealth and peace. As the night wears on they reveal that they are giantesses who have moved mountains and toppled princes, and they grind out an army to destroy him. The poem is not in the Codex Regius of the Poetic Edda. It survives in manuscripts of Snorri’s Skáldskaparmál, where the story explains why poets call gold “Fróði’s meal”, and also why the sea is salt.
     group: Other poems
     edition: Translated from the Old Norse text edited by Guðni Jónsson (Eddukvæði), as transcribed at heimskringla.no.
-    verification: A second model pass checked it against the original and Henry Adams Bellows’s translation of 1923. No scholar has reviewed it.
+    verification: A second model pass checked it against the original and Arthur Gilchrist Brodeur’s translation of 1916. No scholar has reviewed it.
     textNote: The opening prose is Snorri’s, from Skáldskaparmál, and is slightly shorter here than in that work. The poem has no speaker cues, so it is not always clear which of the two women is singing.
   - file: 36-grogaldr.txt
     title: Grógaldr
