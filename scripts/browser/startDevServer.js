@@ -31,7 +31,9 @@ async function compileBundle(url) {
   const [, bundlePath] = (await fetchIndexPage(url)).match(/<script src="([^"]+)"/);
   const response = await fetch(new URL(bundlePath, url));
   if (!response.ok) {
-    throw new Error(`${bundlePath} returned status ${response.status}: ${(await response.json()).message}`);
+    throw new Error(
+      `${bundlePath} returned status ${response.status}: ${(await response.json()).message}`,
+    );
   }
 }
 

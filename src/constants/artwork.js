@@ -1,6 +1,7 @@
 export const MOON_COLORS = { light: '#F6EFDC', shadow: '#2B3B49' };
 
 export const COVER_FOIL_COLOR = '#F0DCA6';
+export const COVER_SPINE_COLOR = '#00000040';
 
 // The Library shelf, in order. Each cover has a gradient from its top colour to its bottom colour.
 export const SHELF_COVERS = {

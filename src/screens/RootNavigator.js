@@ -2,20 +2,32 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ROUTES } from '../constants/routes.js';
-import { BIND_RUNE_SCREENS } from './runes/bindRune/screens.js';
 import { CALENDAR_SCREENS } from './calendar/screens.js';
 import { COMPASS_SCREENS } from './compass/screens.js';
 import { JOURNAL_SCREENS } from './journal/screens.js';
+import { FavouritesScreen } from './library/FavouritesScreen.js';
+import { WorkScreen } from './library/WorkScreen.js';
 import { LORE_SCREENS } from './lore/screens.js';
 import { PERSONAL_DATA_SCREENS } from './personalData/screens.js';
 import { QUIZ_SCREENS } from './quiz/screens.js';
+import { ReaderScreen } from './reader/ReaderScreen.js';
+import { BIND_RUNE_SCREENS } from './runes/bindRune/screens.js';
 import { RUNE_SCREENS } from './runes/screens.js';
+import { SearchScreen } from './search/SearchScreen.js';
+import { AboutScreen } from './settings/AboutScreen.js';
+import { SettingsScreen } from './settings/SettingsScreen.js';
 import { TabNavigator } from './TabNavigator.js';
 
 const Stack = createStackNavigator();
 
 const SCREENS = {
   [ROUTES.tabs]: TabNavigator,
+  [ROUTES.work]: WorkScreen,
+  [ROUTES.reader]: ReaderScreen,
+  [ROUTES.search]: SearchScreen,
+  [ROUTES.favourites]: FavouritesScreen,
+  [ROUTES.settings]: SettingsScreen,
+  [ROUTES.about]: AboutScreen,
   ...BIND_RUNE_SCREENS,
   ...CALENDAR_SCREENS,
   ...COMPASS_SCREENS,

@@ -47,7 +47,7 @@ async function listPassages(contentDatabase, chapterId) {
   }));
 }
 
-function getChapterSummary(contentDatabase, chapterId) {
+export function getChapterSummary(contentDatabase, chapterId) {
   return contentDatabase.getFirstAsync(
     `SELECT chapter.id, label, heading, work_id AS workId, title AS workTitle, emblem,
             previous_chapter_id AS previousChapterId, next_chapter_id AS nextChapterId
@@ -78,6 +78,14 @@ export async function getChapter(contentDatabase, { chapterId, passageId }) {
     getChapterSummary(contentDatabase, chapter.nextChapterId),
   ]);
   return { ...chapter, passages, previousChapter, nextChapter };
+}
+
+export function listStanzas(contentDatabase, workId) {
+  return contentDatabase.getAllAsync(
+    `SELECT passage.id, number FROM passage JOIN chapter ON chapter.id = chapter_id
+     WHERE work_id = ? AND kind = 'stanza' ORDER BY passage.rowid`,
+    [workId],
+  );
 }
 
 export async function getDailyPassage(contentDatabase, localDate) {

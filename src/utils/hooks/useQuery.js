@@ -31,6 +31,12 @@ function useQueryState(source, query, args) {
   };
 }
 
+function useLoadOnMount({ reload }) {
+  useEffect(() => {
+    reload();
+  }, [reload]);
+}
+
 function useReloadOnWrite({ reload }) {
   const { userDatabase } = useRuntime();
   useFocusEffect(
@@ -41,16 +47,13 @@ function useReloadOnWrite({ reload }) {
   );
 }
 
-// In all three hooks, query is an async module-level function and args are JSON values.
+// In all of these hooks, query is an async module-level function and args are JSON values.
 // Each returns { data, error, latestData, reload }; data is undefined while loading.
 
 /** Runs query(contentDatabase, ...args). */
 export function useContentQuery(query, ...args) {
   const state = useQueryState(useRuntime().contentDatabase, query, args);
-  const { reload } = state;
-  useEffect(() => {
-    reload();
-  }, [reload]);
+  useLoadOnMount(state);
   return state;
 }
 
@@ -65,5 +68,12 @@ export function useUserQuery(query, ...args) {
 export function useRuntimeQuery(query, ...args) {
   const state = useQueryState(useRuntime(), query, args);
   useReloadOnWrite(state);
+  return state;
+}
+
+/** Runs query(runtime, ...args) once, for data that only sets a screen's starting point. */
+export function useInitialQuery(query, ...args) {
+  const state = useQueryState(useRuntime(), query, args);
+  useLoadOnMount(state);
   return state;
 }

@@ -9,11 +9,11 @@ export function useSpeechState(selectValue) {
   return useStore(useRuntime().speechStore, selectValue);
 }
 
-/** Returns { play(texts, startIndex), stop() } for ownerId. Its speech stops when the screen loses focus. */
+/** Returns { play(texts, startIndex, onFinish), stop() } for ownerId. Its speech stops when the screen loses focus. */
 export function useSpeech(ownerId) {
   const { speechStore } = useRuntime();
   const play = useCallback(
-    (texts, startIndex) => speechStore.getState().play(ownerId, texts, startIndex),
+    (...args) => speechStore.getState().play(ownerId, ...args),
     [ownerId, speechStore],
   );
   const stop = useCallback(() => speechStore.getState().stop(ownerId), [ownerId, speechStore]);

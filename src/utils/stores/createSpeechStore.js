@@ -4,7 +4,7 @@ import { respellForSpeech } from '../speech/respellForSpeech.js';
 import { splitUtterances } from '../speech/splitUtterances.js';
 import { checkVoiceAvailability } from './checkVoiceAvailability.js';
 
-const IDLE_STATE = { status: 'idle', ownerId: null, texts: [], index: 0 };
+const IDLE_STATE = { status: 'idle', ownerId: null, texts: [], index: 0, onFinish: undefined };
 
 /**
  * The app's one speech player. It speaks texts one at a time, because Android cannot pause: pausing
@@ -46,8 +46,11 @@ export function createSpeechStore({ speech, getRate, onUnavailable }) {
       if (isCancelled()) {
         return false;
       }
+      const { onFinish } = get();
       set(IDLE_STATE);
-      if (!hasVoice) {
+      if (hasVoice) {
+        onFinish?.();
+      } else {
         onUnavailable();
       }
       return hasVoice;
@@ -61,9 +64,12 @@ export function createSpeechStore({ speech, getRate, onUnavailable }) {
 
     return {
       ...IDLE_STATE,
-      /** Resolves to true if every text was spoken, and false if playback was interrupted or failed. */
-      play(ownerId, texts, startIndex = 0) {
-        set({ ownerId, texts });
+      /**
+       * Resolves to true if every text was spoken without interruption. onFinish is called after the
+       * last text, even if playback was paused or moved on the way.
+       */
+      play(ownerId, texts, startIndex = 0, onFinish = undefined) {
+        set({ ownerId, texts, index: startIndex, onFinish });
         return startPlayback(startIndex);
       },
       pause: () => cancelPlayback({ status: 'paused' }),

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText.js';
+import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
+import { ListCard } from '../../components/ListCard.js';
+import { SPACING } from '../../constants/theme.js';
+import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
+
+/** One text of a collection, under its group's name if it is the first of that group. */
+export function TextCard({ text, chapters, startsGroup }) {
+  const openTarget = useOpenTarget();
+  const isRead = chapters.every((chapter) => chapter.isRead);
+  const subtitle = [
+    text.englishTitle !== text.title && text.englishTitle,
+    text.extent,
+    isRead && 'Read',
+  ];
+  return (
+    <>
+      {startsGroup && text.groupName && (
+        <AppText role="heading" preset="overline" color="accent" style={styles.group}>
+          {text.groupName}
+        </AppText>
+      )}
+      <ListCard
+        leading={<EmblemBadge name={text.emblem} color={isRead ? 'success' : 'accent'} />}
+        title={text.title}
+        subtitle={subtitle.filter(Boolean).join(' · ')}
+        onPress={() => openTarget({ targetType: 'work', targetId: text.id })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ group: { marginVertical: SPACING.small } });

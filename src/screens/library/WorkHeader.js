@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { DetailHeading } from '../../components/DetailHeading.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { SectionHeading } from '../../components/SectionHeading.js';
+import { SPACING } from '../../constants/theme.js';
+import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
+import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
+import { BookCover } from './BookCover.js';
+
+export function WorkHeader({ work }) {
+  const openTarget = useOpenTarget();
+  const readingStyle = useReadingStyle();
+  const { chapters, lastReadPassage } = work;
+  const readCount = chapters.filter((chapter) => chapter.isRead).length;
+
+  return (
+    <View style={styles.header}>
+      <DetailHeading
+        artwork={<BookCover work={work} />}
+        overline={[work.groupName, work.extent].filter(Boolean).join(' · ')}
+        title={work.title}
+        subtitle={work.englishTitle === work.title ? null : work.englishTitle}
+      />
+      <Button
+        label={lastReadPassage ? `Continue at ${lastReadPassage.citation}` : 'Start reading'}
+        icon="book-outline"
+        onPress={() =>
+          openTarget({
+            targetType: 'chapter',
+            targetId: lastReadPassage?.chapterId ?? chapters[0].id,
+          })
+        }
+      />
+      <AppText preset="reading" style={readingStyle}>
+        {work.introduction}
+      </AppText>
+      <SectionHeading
+        trailing={
+          <AppText
+            preset="caption"
+            color="textSecondary"
+          >{`${readCount} of ${chapters.length} read`}</AppText>
+        }
+      >
+        Contents
+      </SectionHeading>
+      <ProgressBar label="Chapters read" progress={readCount / chapters.length} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.medium, marginBottom: SPACING.large },
+});

@@ -1,0 +1,79 @@
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Chip, ChipGroup } from '../../components/Chip.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { GroupedList } from '../../components/GroupedList.js';
+import { QueryFallback } from '../../components/QueryFallback.js';
+import { EMBLEMS } from '../../constants/emblems.js';
+import {
+  MIN_QUERY_LENGTH,
+  SEARCH_GROUP_LABELS,
+  SUGGESTED_QUERIES,
+} from '../../constants/search.js';
+import { searchEverything } from '../../utils/database/searchQueries.js';
+import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
+import { normalizeSearchText } from '../../utils/search/normalizeSearchText.js';
+import { SearchResultCard } from './SearchResultCard.js';
+
+function Suggestions({ onSuggest }) {
+  return (
+    <ChipGroup style={styles.suggestions}>
+      {SUGGESTED_QUERIES.map((query) => (
+        <Chip key={query} label={query} onPress={() => onSuggest(query)} />
+      ))}
+    </ChipGroup>
+  );
+}
+
+function Matches({ query, onSuggest }) {
+  const search = useRuntimeQuery(searchEverything, query);
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  if (!search.latestData) {
+    return <QueryFallback query={search} subject="The search" />;
+  }
+  const { sections, query: answeredQuery } = search.latestData;
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        emblem={EMBLEMS.search}
+        title="No matches"
+        message="Try fewer words or another spelling. Accents do not matter."
+      >
+        <Suggestions onSuggest={onSuggest} />
+      </EmptyState>
+    );
+  }
+  return (
+    <GroupedList
+      ref={listRef}
+      groups={sections.map(({ group, results }) => ({
+        title: SEARCH_GROUP_LABELS[group],
+        items: results,
+      }))}
+      getItemKey={(result) => result.targetId}
+      renderItem={(result) => <SearchResultCard result={result} query={answeredQuery} />}
+    />
+  );
+}
+
+export const SearchResults = memo(function SearchResults({ query, onSuggest }) {
+  if (normalizeSearchText(query).length < MIN_QUERY_LENGTH) {
+    return (
+      <EmptyState
+        emblem={EMBLEMS.search}
+        title="What are you looking for?"
+        message={`Type at least ${MIN_QUERY_LENGTH} letters of a name, a word or a reference.`}
+      >
+        <Suggestions onSuggest={onSuggest} />
+      </EmptyState>
+    );
+  }
+  return <Matches query={query} onSuggest={onSuggest} />;
+});
+
+const styles = StyleSheet.create({ suggestions: { justifyContent: 'center' } });
