@@ -81,8 +81,9 @@ CREATE TABLE note (
   origin TEXT, -- JSON { targetType, targetId, label }
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL,
-  body TEXT NOT NULL,
-  search_text TEXT NOT NULL
+  search_text TEXT NOT NULL, -- before body, so that a search does not read past it
+  body TEXT NOT NULL
 );
 CREATE INDEX note_by_creation ON note (created_at, id);
+CREATE INDEX note_by_tags ON note (tags);
 `;
