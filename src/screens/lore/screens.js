@@ -1,1 +1,6 @@
-export const LORE_SCREENS = {};
+import { ROUTES } from '../../constants/routes.js';
+import { EntryScreen } from './entry/EntryScreen.js';
+
+export const LORE_SCREENS = {
+  [ROUTES.entry]: EntryScreen,
+};

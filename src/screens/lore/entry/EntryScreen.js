@@ -1,0 +1,40 @@
+import { Glow } from '../../../components/artwork/Glow.js';
+import { FavouriteButton } from '../../../components/FavouriteButton.js';
+import { QueryFallback } from '../../../components/QueryFallback.js';
+import { Screen, ScreenScrollView } from '../../../components/Screen.js';
+import { SpeechButton } from '../../../components/SpeechButton.js';
+import { getEntry } from '../../../utils/database/entryRepository.js';
+import { useContentQuery } from '../../../utils/hooks/useQuery.js';
+import { listSpokenTexts } from '../../../utils/lore/describeEntry.js';
+import { EntryReferences } from './EntryReferences.js';
+import { LoreArticle } from './LoreArticle.js';
+
+const ARTICLES_BY_TYPE = {};
+
+export function EntryScreen({ route }) {
+  const query = useContentQuery(getEntry, route.params.entryId);
+  const entry = query.data;
+
+  if (!entry) {
+    return (
+      <Screen>
+        <QueryFallback query={query} subject="This entry" />
+      </Screen>
+    );
+  }
+  const Article = ARTICLES_BY_TYPE[entry.type] ?? LoreArticle;
+  const actions = (
+    <>
+      <SpeechButton texts={listSpokenTexts(entry)} />
+      <FavouriteButton target={{ targetType: 'entry', targetId: entry.id, label: entry.title }} />
+    </>
+  );
+  return (
+    <Screen actions={actions} backdrop={<Glow />}>
+      <ScreenScrollView>
+        <Article entry={entry} />
+        <EntryReferences entry={entry} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
