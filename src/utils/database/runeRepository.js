@@ -12,3 +12,20 @@ export function listRunes(contentDatabase, script) {
     [script],
   );
 }
+
+/** Like getRune, with the rune's number in its row and its neighbours. The row wraps around. */
+export async function getRuneInRow(contentDatabase, runeId) {
+  const rune = await getRune(contentDatabase, runeId);
+  if (!rune) {
+    return null;
+  }
+  const runes = await listRunes(contentDatabase, rune.script);
+  const index = runes.findIndex(({ id }) => id === runeId);
+  return {
+    ...rune,
+    number: index + 1,
+    runeCount: runes.length,
+    previousRune: runes.at(index - 1),
+    nextRune: runes[(index + 1) % runes.length],
+  };
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText.js';
+import { Card } from '../../../components/Card.js';
+import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
+import { SPACING } from '../../../constants/theme.js';
+import { RuneGlyph } from '../RuneGlyph.js';
+
+function AdjacentRune({ rune, isNext = false, onSelect }) {
+  const direction = isNext ? 'Next' : 'Previous';
+  const align = isNext ? 'right' : 'left';
+  return (
+    <Card
+      label={`${direction}, ${rune.name}`}
+      onPress={() => onSelect(rune.id)}
+      style={[styles.card, isNext && styles.nextCard]}
+    >
+      <RuneGlyph glyph={rune.glyph} size={30} color={RUNE_SCRIPTS[rune.script].color} />
+      <View style={styles.text}>
+        <AppText isCompact preset="overline" color="textSecondary" align={align}>
+          {direction}
+        </AppText>
+        <AppText isCompact adjustsFontSizeToFit numberOfLines={1} preset="cardTitle" align={align}>
+          {rune.name}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+export function AdjacentRunes({ rune, onSelect }) {
+  return (
+    <View style={styles.row}>
+      <AdjacentRune rune={rune.previousRune} onSelect={onSelect} />
+      <AdjacentRune isNext rune={rune.nextRune} onSelect={onSelect} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.small },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    padding: SPACING.medium,
+  },
+  nextCard: { flexDirection: 'row-reverse' },
+  text: { flex: 1 },
+});

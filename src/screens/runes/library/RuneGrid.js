@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SectionHeading } from '../../../components/SectionHeading.js';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
+import { groupRunes } from '../../../utils/runes/groupRunes.js';
+import { RuneTile } from './RuneTile.js';
+
+// Each count keeps the script's groups on even rows: ættir of 8, 6 or 5, and aicmi of 5.
+const COLUMN_COUNTS = {
+  elder: { phone: 4, tablet: 8 },
+  younger: { phone: 3, tablet: 6 },
+  anglosaxon: { phone: 4, tablet: 8 },
+  ogham: { phone: 3, tablet: 6 },
+};
+
+export function RuneGrid({ runes, isShortTwig }) {
+  const deviceType = useWindowDimensions().width >= MAX_CONTENT_WIDTH ? 'tablet' : 'phone';
+  const width = `${100 / COLUMN_COUNTS[runes[0].script][deviceType] - 0.01}%`;
+  return groupRunes(runes).map((group) => (
+    <View key={group.name}>
+      <SectionHeading style={styles.heading}>{group.name}</SectionHeading>
+      <View style={styles.grid}>
+        {group.runes.map((rune) => (
+          <View key={rune.id} style={[styles.cell, { width }]}>
+            <RuneTile rune={rune} isShortTwig={isShortTwig} />
+          </View>
+        ))}
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 0, marginBottom: SPACING.tiny },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -SPACING.tiny,
+  },
+  cell: { padding: SPACING.tiny },
+});
