@@ -223,7 +223,7 @@
   gender: male
   meaning: Play of the gods
   elements: [{ form: áss, meaning: god }, { form: leikr, meaning: "play, contest" }]
-  bearer: Áslákr of Langadalr, who sided against Eiríkr the Red. [[eiriks-saga-rauda/eiriks-saga-rauda/2/5]]
+  bearer: Áslákr of Langidalr, who sided against Eiríkr the Red. [[eiriks-saga-rauda/eiriks-saga-rauda/2/5]]
   source: Eiríks saga rauða
 
 - id: name-asmundr
