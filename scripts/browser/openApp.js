@@ -56,5 +56,7 @@ export async function openApp(
   await page.goto(
     `${serverUrl}/?${new URLSearchParams({ now: '2027-01-11T09:41', ...parameters })}`,
   );
+  // Expo's development badge would cover the first tab.
+  await page.addStyleTag({ content: '.__expo_fast_refresh { display: none !important }' });
   return { page, problems };
 }

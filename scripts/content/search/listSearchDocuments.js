@@ -10,7 +10,7 @@ function describeEntry(entry) {
     emblem: entry.emblem,
     titles: [entry.title, entry.englishName],
     altNames: entry.altNames,
-    body: [entry.summary, entry.body, ...entry.steps.map((step) => step.text)].join('\n'),
+    body: [`${entry.summary}.`, entry.body, ...entry.steps.map((step) => step.text)].join('\n'),
   };
 }
 
@@ -24,7 +24,7 @@ function describeRune(rune) {
     glyph: rune.glyph,
     titles: [rune.name],
     altNames: rune.altNames,
-    body: [rune.keywords, rune.history, rune.meaning].join('\n'),
+    body: [`${rune.keywords}.`, rune.history, rune.meaning].join('\n'),
   };
 }
 
@@ -52,7 +52,7 @@ function describeObservance(observance) {
     emblem: observance.emblem,
     titles: [observance.title],
     altNames: observance.altNames,
-    body: [observance.summary, observance.description].join('\n'),
+    body: [`${observance.summary}.`, observance.description].join('\n'),
   };
 }
 

@@ -1,13 +1,13 @@
 import Svg, { Path } from 'react-native-svg';
 
-import { APP_MARK_PATHS } from '../../constants/appMark.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
+import { APP_MARK_VIEW_BOX, buildAppMarkPaths } from '../../utils/runes/buildAppMarkPaths.js';
 
 export function AppMark({ size }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-      {APP_MARK_PATHS.map(({ path, strokeWidth }) => (
+    <Svg aria-hidden width={size} height={size} viewBox={APP_MARK_VIEW_BOX}>
+      {buildAppMarkPaths().map(({ path, strokeWidth }) => (
         <Path
           key={path}
           d={path}

@@ -1,20 +1,15 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { GroupedList } from '../../components/GroupedList.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { EMBLEMS } from '../../constants/emblems.js';
-import {
-  MIN_QUERY_LENGTH,
-  SEARCH_GROUP_LABELS,
-  SUGGESTED_QUERIES,
-} from '../../constants/search.js';
+import { MIN_QUERY_LENGTH, SUGGESTED_QUERIES } from '../../constants/search.js';
 import { searchEverything } from '../../utils/database/searchQueries.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
 import { normalizeSearchText } from '../../utils/search/normalizeSearchText.js';
-import { SearchResultCard } from './SearchResultCard.js';
+import { ResultGroups } from './ResultGroups.js';
 
 function Suggestions({ onSuggest }) {
   return (
@@ -28,11 +23,6 @@ function Suggestions({ onSuggest }) {
 
 function Matches({ query, onSuggest }) {
   const search = useRuntimeQuery(searchEverything, query);
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   if (!search.latestData) {
     return <QueryFallback query={search} subject="The search" />;
   }
@@ -48,17 +38,7 @@ function Matches({ query, onSuggest }) {
       </EmptyState>
     );
   }
-  return (
-    <GroupedList
-      ref={listRef}
-      groups={sections.map(({ group, results }) => ({
-        title: SEARCH_GROUP_LABELS[group],
-        items: results,
-      }))}
-      getItemKey={(result) => result.targetId}
-      renderItem={(result) => <SearchResultCard result={result} query={answeredQuery} />}
-    />
-  );
+  return <ResultGroups sections={sections} query={answeredQuery} />;
 }
 
 export const SearchResults = memo(function SearchResults({ query, onSuggest }) {

@@ -1,14 +1,16 @@
 import { normalizeSearchText } from './normalizeSearchText.js';
 import { tokenizeSearchText, WORD_PATTERN } from './tokenizeSearchText.js';
 
-const LEADING_CONTEXT_LENGTH = 36;
+const LEADING_CONTEXT_LENGTH = 26;
 const SNIPPET_LENGTH = 170;
 
 function findSnippetStart(text, isMatch) {
   for (const word of text.matchAll(WORD_PATTERN)) {
     if (isMatch(word[0])) {
       const contextStart = word.index - LEADING_CONTEXT_LENGTH;
-      return contextStart > 0 ? text.lastIndexOf(' ', contextStart) + 1 : 0;
+      return contextStart > LEADING_CONTEXT_LENGTH / 2
+        ? text.lastIndexOf(' ', contextStart) + 1
+        : 0;
     }
   }
   return 0;
