@@ -45,3 +45,7 @@ export function formatDateRange({ startDate, endDate }) {
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
 }
+
+export function formatTraditionalDate({ monthName, dayOfMonth }) {
+  return `${dayOfMonth} ${monthName}`;
+}

@@ -1,4 +1,5 @@
 // A month is a "YYYY-MM" string.
+import { FIRST_CALENDAR_YEAR, LAST_CALENDAR_YEAR } from '../../constants/calendar.js';
 import { addDays, getDayNumber, getWeekdayIndex } from './localDate.js';
 
 export function getYear(localDate) {
@@ -41,4 +42,8 @@ export function getAnniversary(localDate, year) {
   return localDate.endsWith('-02-29')
     ? getLastDateOfMonth(`${year}-02`)
     : `${year}${localDate.slice(4)}`;
+}
+
+export function isWithinCalendar(dateOrMonth) {
+  return getYear(dateOrMonth) >= FIRST_CALENDAR_YEAR && getYear(dateOrMonth) <= LAST_CALENDAR_YEAR;
 }
