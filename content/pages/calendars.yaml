@@ -49,7 +49,7 @@ norse:
       description: The days shrink to their shortest. The name is related to Yule and to Bede’s Giuli. Snorri calls this the frost month.
     - name: Mörsugr
       meaning: Fat-sucker
-      emblem: ram
+      emblem: ram-profile
       description: The depth of winter, when people and animals lived on their reserves. Snorri calls it ram month, for the rams were put to the ewes.
     - name: Þorri
       meaning: Midwinter month

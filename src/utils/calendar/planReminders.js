@@ -82,5 +82,5 @@ export function describeNextReminder(occurrences, notifyHour, currentTime) {
     .find((time) => time > currentTime);
   return triggerTime === undefined
     ? 'That time has passed, so no reminder will be sent.'
-    : `Next reminder: ${dayjs(triggerTime).format('ddd D MMMM YYYY [at] HH:mm')}`;
+    : `Next: ${dayjs(triggerTime).format('ddd D MMM YYYY [at] HH:mm')}`;
 }

@@ -50,7 +50,7 @@ export function EventScreen({ navigation, route }) {
         <Details occurrence={occurrence} laterOccurrences={laterOccurrences} />
         <Button
           label="Write a note"
-          icon="pencil-outline"
+          icon="create-outline"
           variant="secondary"
           onPress={() => navigation.push(ROUTES.noteEditor, { origin })}
         />

@@ -69,18 +69,18 @@ export function DayCell({ date, marking, testID, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', minWidth: 0 },
+  cell: { alignSelf: 'stretch', alignItems: 'center', minWidth: 0, paddingBottom: 5 },
   tile: {
     alignItems: 'center',
     minWidth: 36,
-    paddingVertical: 2,
+    paddingTop: 1,
     borderWidth: 1.5,
     borderColor: 'transparent',
     borderRadius: RADII.small,
   },
   number: { fontSize: 18, lineHeight: 20 },
-  traditionalDay: { fontSize: 11, lineHeight: 12 },
-  moon: { position: 'absolute', top: -4, right: -6 },
-  dots: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 9 },
+  traditionalDay: { fontSize: 11, lineHeight: 13 },
+  moon: { position: 'absolute', top: -4, right: -4 },
+  dots: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 7 },
   dot: { width: 5, height: 5, borderRadius: RADII.pill },
 });

@@ -34,17 +34,14 @@ export function MonthHeader({
           onPress={onExplain}
           style={styles.upperTarget}
         >
-          <View style={styles.line}>
-            <AppText
-              isCompact
-              preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'heading'}
-              align="center"
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+          <AppText
+            isCompact
+            preset={title.length > MAX_LARGE_TITLE_LENGTH ? 'cardTitle' : 'heading'}
+            align="center"
+          >
+            {`${title}\u00a0`}
             <Icon name="information-circle-outline" size={16} color="accent" />
-          </View>
+          </AppText>
         </Touchable>
         <Touchable label={`${gregorianName}, choose a month`} onPress={onJump}>
           <View style={styles.line}>
@@ -72,5 +69,4 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   upperTarget: { justifyContent: 'flex-end', paddingTop: SPACING.small },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny },
-  title: { flexShrink: 1 },
 });

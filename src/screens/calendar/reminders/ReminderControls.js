@@ -1,17 +1,10 @@
-import { AppText } from '../../../components/AppText.js';
-import { Chip, ChipGroup } from '../../../components/Chip.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
-import { MAX_REMINDER_OFFSET_DAYS } from '../../../constants/reminders.js';
 import { describeNextReminder } from '../../../utils/calendar/planReminders.js';
 import { useServices } from '../../../utils/hooks/useRuntime.js';
 import { useSetting } from '../../../utils/hooks/useSetting.js';
 import { NotificationsOffNotice } from './NotificationsOffNotice.js';
+import { ReminderOffsetStepper } from './ReminderOffsetStepper.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
-
-const OFFSET_LABELS = Array.from(
-  { length: MAX_REMINDER_OFFSET_DAYS + 1 },
-  (_, dayCount) => ['On the day', '1 day before'][dayCount] ?? `${dayCount} days before`,
-);
 
 /**
  * The reminder switch and its offset. occurrences are the event's next ones. onChange receives
@@ -41,22 +34,11 @@ export function ReminderControls({ event, occurrences, disabledReason, onChange 
       />
       {isBlocked && !disabledReason && <NotificationsOffNotice />}
       {isOn && (
-        <>
-          <ChipGroup>
-            {OFFSET_LABELS.map((label, dayCount) => (
-              <Chip
-                key={label}
-                label={dayCount > 1 ? `${dayCount} days` : label}
-                accessibilityLabel={label}
-                isSelected={dayCount === event.reminderOffsetDays}
-                onPress={() => onChange({ reminderOffsetDays: dayCount })}
-              />
-            ))}
-          </ChipGroup>
-          <AppText preset="caption" color="textSecondary">
-            {describeNextReminder(occurrences, notifyHour, clock.getCurrentTime())}
-          </AppText>
-        </>
+        <ReminderOffsetStepper
+          offsetDays={event.reminderOffsetDays}
+          caption={describeNextReminder(occurrences, notifyHour, clock.getCurrentTime())}
+          onChange={(reminderOffsetDays) => onChange({ reminderOffsetDays })}
+        />
       )}
     </>
   );
