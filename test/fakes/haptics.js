@@ -1,3 +1,3 @@
 export function createFakeHaptics() {
-  return {};
+  return { playTick: jest.fn(async () => {}), playImpact: jest.fn(async () => {}) };
 }

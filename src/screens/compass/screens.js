@@ -1,1 +1,10 @@
-export const COMPASS_SCREENS = {};
+import { ROUTES } from '../../constants/routes.js';
+import { CompassHistoryScreen } from './CompassHistoryScreen.js';
+import { CompassScreen } from './CompassScreen.js';
+import { WayfinderScreen } from './WayfinderScreen.js';
+
+export const COMPASS_SCREENS = {
+  [ROUTES.compass]: CompassScreen,
+  [ROUTES.compassHistory]: CompassHistoryScreen,
+  [ROUTES.wayfinder]: WayfinderScreen,
+};
