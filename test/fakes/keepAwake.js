@@ -1,3 +1,12 @@
 export function createFakeKeepAwake() {
-  return {};
+  const keepAwake = {
+    isActive: false,
+    async activate() {
+      keepAwake.isActive = true;
+    },
+    async deactivate() {
+      keepAwake.isActive = false;
+    },
+  };
+  return keepAwake;
 }
