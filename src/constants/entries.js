@@ -14,8 +14,16 @@ export const ENTRY_FACT_LABELS = {
   fate: 'Fate',
 };
 
+export const DUEL_FATES = {
+  wins: { label: 'Wins', color: 'success' },
+  falls: { label: 'Falls', color: 'textSecondary' },
+};
+
+// Theme tokens.
+export const NAME_COLORS = { female: 'accent', male: 'norse' };
+
 // Old Norse dictionaries file accented vowels with the plain ones, and put Þ, Æ and Ö last.
-export const NAME_INITIALS = [...'ABDEFGHIJKLMNOPRSTUVYÞÆÖ'];
+const NAME_INITIALS = [...'ABDEFGHIJKLMNOPRSTUVYÞÆÖ'];
 
 const INITIAL_FACET = {
   field: 'initial',

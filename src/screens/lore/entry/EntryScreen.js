@@ -6,10 +6,16 @@ import { SpeechButton } from '../../../components/SpeechButton.js';
 import { getEntry } from '../../../utils/database/entryRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { listSpokenTexts } from '../../../utils/lore/describeEntry.js';
+import { PracticeArticle } from '../practice/PracticeArticle.js';
 import { EntryReferences } from './EntryReferences.js';
 import { LoreArticle } from './LoreArticle.js';
+import { NameArticle } from './NameArticle.js';
 
-const ARTICLES_BY_TYPE = {};
+const ARTICLES_BY_TYPE = {
+  name: NameArticle,
+  meditation: PracticeArticle,
+  prayer: PracticeArticle,
+};
 
 export function EntryScreen({ route }) {
   const query = useContentQuery(getEntry, route.params.entryId);
