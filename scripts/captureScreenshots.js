@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--device phone|small|tablet] [feature ...]
+// Usage: npm run screenshots -- [--device phone|small|largeText|tablet] [feature ...]
 // Each file in screenshots/ exports `scenes`: [{ parameters?, settings?, run(page, capture) }].
 import fs from 'node:fs';
 import path from 'node:path';

@@ -1,8 +1,14 @@
 import { SETTINGS_STORAGE_KEY } from '../../src/constants/settings.js';
+import { emulateFontScale } from './emulateFontScale.js';
 
 export const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 24 } },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  largeText: {
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+    fontScale: 2,
+  },
   tablet: {
     viewport: { width: 820, height: 1180 },
     insets: { top: 24, bottom: 20 },
@@ -37,6 +43,10 @@ export async function openApp(
     ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
     [SETTINGS_STORAGE_KEY, storedSettings],
   );
+
+  if (device.fontScale) {
+    await context.addInitScript(emulateFontScale, device.fontScale);
+  }
 
   const problems = [];
   const page = await context.newPage();

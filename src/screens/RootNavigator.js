@@ -2,13 +2,16 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ROUTES } from '../constants/routes.js';
+import { useSetting } from '../utils/hooks/useSetting.js';
 import { CALENDAR_SCREENS } from './calendar/screens.js';
 import { COMPASS_SCREENS } from './compass/screens.js';
+import { IntroductionScreen } from './introduction/IntroductionScreen.js';
 import { JOURNAL_SCREENS } from './journal/screens.js';
 import { FavouritesScreen } from './library/FavouritesScreen.js';
 import { WorkScreen } from './library/WorkScreen.js';
 import { LORE_SCREENS } from './lore/screens.js';
 import { PERSONAL_DATA_SCREENS } from './personalData/screens.js';
+import { ProgressScreen } from './progress/ProgressScreen.js';
 import { QUIZ_SCREENS } from './quiz/screens.js';
 import { ReaderScreen } from './reader/ReaderScreen.js';
 import { BIND_RUNE_SCREENS } from './runes/bindRune/screens.js';
@@ -26,6 +29,7 @@ const SCREENS = {
   [ROUTES.reader]: ReaderScreen,
   [ROUTES.search]: SearchScreen,
   [ROUTES.favourites]: FavouritesScreen,
+  [ROUTES.progress]: ProgressScreen,
   [ROUTES.settings]: SettingsScreen,
   [ROUTES.about]: AboutScreen,
   ...BIND_RUNE_SCREENS,
@@ -38,8 +42,12 @@ const SCREENS = {
   ...RUNE_SCREENS,
 };
 
+const FIRST_RUN_SCREENS = { [ROUTES.introduction]: IntroductionScreen };
+
 export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
+  // Erasing all data resets this setting, which unmounts every screen along with its state.
+  const screens = useSetting('hasSeenIntroduction') ? SCREENS : FIRST_RUN_SCREENS;
   return (
     <Stack.Navigator
       screenOptions={{
@@ -48,7 +56,7 @@ export function RootNavigator() {
         ...(isMotionReduced && { animation: 'none' }),
       }}
     >
-      {Object.entries(SCREENS).map(([name, component]) => (
+      {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>

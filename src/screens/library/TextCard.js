@@ -10,11 +10,7 @@ import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 export function TextCard({ text, chapters, startsGroup }) {
   const openTarget = useOpenTarget();
   const isRead = chapters.every((chapter) => chapter.isRead);
-  const subtitle = [
-    text.englishTitle !== text.title && text.englishTitle,
-    text.extent,
-    isRead && 'Read',
-  ];
+  const extent = isRead ? `${text.extent} · Read` : text.extent;
   return (
     <>
       {startsGroup && text.groupName && (
@@ -25,9 +21,14 @@ export function TextCard({ text, chapters, startsGroup }) {
       <ListCard
         leading={<EmblemBadge name={text.emblem} color={isRead ? 'success' : 'accent'} />}
         title={text.title}
-        subtitle={subtitle.filter(Boolean).join(' · ')}
+        subtitle={text.englishTitle === text.title ? null : text.englishTitle}
+        label={`${text.title}, ${text.englishTitle}, ${extent}`}
         onPress={() => openTarget({ targetType: 'work', targetId: text.id })}
-      />
+      >
+        <AppText preset="small" color={isRead ? 'success' : 'textSecondary'}>
+          {extent}
+        </AppText>
+      </ListCard>
     </>
   );
 }

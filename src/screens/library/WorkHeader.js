@@ -7,12 +7,11 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { SectionHeading } from '../../components/SectionHeading.js';
 import { SPACING } from '../../constants/theme.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
-import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
 import { BookCover } from './BookCover.js';
+import { Introduction } from './Introduction.js';
 
 export function WorkHeader({ work }) {
   const openTarget = useOpenTarget();
-  const readingStyle = useReadingStyle();
   const { chapters, lastReadPassage } = work;
   const readCount = chapters.filter((chapter) => chapter.isRead).length;
 
@@ -34,9 +33,7 @@ export function WorkHeader({ work }) {
           })
         }
       />
-      <AppText preset="reading" style={readingStyle}>
-        {work.introduction}
-      </AppText>
+      <Introduction text={work.introduction} isCollapsible={chapters.length > 1} />
       <SectionHeading
         trailing={
           <AppText

@@ -10,6 +10,11 @@ import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen, ScreenScrollView } from '../../components/Screen.js';
 import { SectionHeading } from '../../components/SectionHeading.js';
 import { EMBLEMS } from '../../constants/emblems.js';
+import {
+  QUIZ_QUESTION_COUNT,
+  QUIZ_TOPIC_DETAILS,
+  QUIZ_TOPIC_LABELS,
+} from '../../constants/quiz.js';
 import { ROUTES } from '../../constants/routes.js';
 import { SPACING } from '../../constants/theme.js';
 import { XP_RULES } from '../../constants/xp.js';
@@ -47,6 +52,26 @@ function WorkProgress({ works }) {
   ));
 }
 
+function QuizScores({ quizResults }) {
+  return Object.entries(QUIZ_TOPIC_LABELS).map(([topic, label]) => {
+    const result = quizResults.find((item) => item.topic === topic);
+    const { emblem, color } = QUIZ_TOPIC_DETAILS[topic];
+    const value = result
+      ? `${result.bestCount}/${QUIZ_QUESTION_COUNT} · ${result.attemptCount} played`
+      : 'Not played';
+    return (
+      <ProgressRow
+        key={topic}
+        emblem={emblem}
+        color={color}
+        label={label}
+        value={value}
+        progress={(result?.bestCount ?? 0) / QUIZ_QUESTION_COUNT}
+      />
+    );
+  });
+}
+
 export function ProgressScreen({ navigation }) {
   const query = useRuntimeQuery(getProgress);
   if (!query.data) {
@@ -56,7 +81,7 @@ export function ProgressScreen({ navigation }) {
       </Screen>
     );
   }
-  const { pointsByReason, works } = query.data;
+  const { pointsByReason, works, quizResults } = query.data;
 
   return (
     <Screen title="Your progress" backdrop={<Glow />}>
@@ -75,6 +100,7 @@ export function ProgressScreen({ navigation }) {
         </Card>
         <SectionHeading>Best quiz scores</SectionHeading>
         <Card style={styles.card}>
+          <QuizScores quizResults={quizResults} />
           <Button
             label="Take a quiz"
             variant="secondary"

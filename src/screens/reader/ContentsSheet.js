@@ -10,7 +10,7 @@ import { getWorkWithProgress } from '../../utils/database/readingQueries.js';
 import { listStanzas } from '../../utils/database/textRepository.js';
 import { useContentQuery, useInitialQuery } from '../../utils/hooks/useQuery.js';
 
-const STANZA_CHIP_STYLE = { width: 58, paddingVertical: 5 };
+const STANZA_CHIP_STYLE = { width: 63, paddingVertical: 5 };
 
 export function ContentsSheet({ chapter, onClose }) {
   const navigation = useNavigation();
