@@ -17,7 +17,7 @@ export const YGGDRASIL_COLORS = {
   light: {
     aura: '#EDCB84',
     stars: '#B98A3C',
-    canopy: '#C3CF9F',
+    canopy: '#CBD6A6',
     leaves: ['#93AE74', '#65904F', '#42733F', '#2D5A38'],
     woodTop: '#8A633C',
     woodBottom: '#6B4A2F',
@@ -29,11 +29,10 @@ export const YGGDRASIL_COLORS = {
   },
 };
 
-// The tree's inhabitants in Grímnismál 32. x and y are the top left corner.
+// Ratatoskr and Níðhöggr. x and y are the top left corner.
 export const YGGDRASIL_ANIMALS = [
-  { emblem: 'eagle-emblem', x: 175, y: 2, size: 40 },
-  { emblem: 'squirrel', x: 218, y: 262, size: 26 },
-  { emblem: 'sea-dragon', x: 34, y: 566, size: 46 },
+  { emblem: 'squirrel', x: 212, y: 268, size: 26 },
+  { emblem: 'sea-dragon', x: 62, y: 566, size: 42 },
 ];
 
 export const REALM_COLORS = {
@@ -49,7 +48,7 @@ export const REALM_COLORS = {
 };
 
 export const RAGNAROK_EMBLEMS = {
-  wolf: 'direwolf',
+  wolf: 'wolf-howl',
   serpent: 'sea-serpent',
   ship: 'drakkar',
   duel: 'crossed-swords',

@@ -2,9 +2,12 @@ import { YGGDRASIL_SIZE } from '../../../src/constants/loreArtwork.js';
 import { buildBandPath, buildCirclePath, buildLeafPath, buildLinePath, createSeededRandom, getAngle, movePoint, offsetSamples, sampleCurve } from './geometry.js';
 
 const CENTER_X = YGGDRASIL_SIZE.width / 2;
-const CROWN = { y: 190, radiusX: 178, radiusY: 165, hemY: 262 };
+const CROWN = { y: 190, radiusX: 172, radiusY: 165, hemY: 262 };
 const ROOT_BALL = { y: 490, radiusX: 188, radiusY: 136 };
+const SEA = { y: 342, radiusX: 133 };
 const TIP_WIDTH = 0.6;
+const RIM_POINT_COUNT = 56;
+const MAIN_SAMPLE_COUNT = 31;
 
 // Each limb is its starting width and the Bézier control points of its right-hand copy, with x
 // measured from the trunk. Limbs start inside the trunk and along it, so that they join it smoothly.
@@ -35,7 +38,7 @@ function isInside([x, y], ellipse) {
 
 /** Returns the samples of a tapering limb and, recursively, of the side shoots that stay inside bounds. */
 function growLimb({ curve, width, length, depth }, bounds, getRandom) {
-  const samples = sampleCurve(curve, [5, 11, 31][depth], (fraction) => TIP_WIDTH + width * (1 - fraction) ** 1.25);
+  const samples = sampleCurve(curve, [5, 11, MAIN_SAMPLE_COUNT][depth], (fraction) => TIP_WIDTH + width * (1 - fraction) ** 1.25);
   const shootIndexes = [[], [3, 5, 7], [12, 15, 18, 21, 24, 27]][depth];
   const shoots = shootIndexes.flatMap((sampleIndex, shootIndex) => {
     const { point, angle, width: parentWidth } = samples[sampleIndex];
@@ -64,34 +67,42 @@ function buildSprigPath(base, angle, leafletLength) {
   return pairs.join('') + buildLeafPath(movePoint(base, angle, 1.45 * leafletLength), angle, leafletLength);
 }
 
-/** Returns { canopy, leaves }: discs of shade, and four layers of sprigs from the darkest to the lightest. */
-function buildFoliage(limbs, getRandom) {
+/** Points along the rim of the crown, where foliage fills the gaps that the limbs leave. */
+function listRimPoints(getRandom) {
+  return Array.from({ length: RIM_POINT_COUNT }, (_, index) => {
+    const angle = Math.PI * (0.93 + (1.14 * index) / (RIM_POINT_COUNT - 1));
+    const reach = getRandom(0.72, 0.95);
+    const point = [CENTER_X + Math.cos(angle) * CROWN.radiusX * reach, CROWN.y + Math.sin(angle) * CROWN.radiusY * reach];
+    return { point, angle };
+  });
+}
+
+/** Returns four layers of sprigs, from the innermost to the outermost. */
+function buildLeafLayers(limbs, getRandom) {
   const tips = limbs.map((samples) => samples.at(-1)).filter(({ point }) => point[1] < CROWN.hemY);
-  const leaves = [[], [], [], []];
-  for (const { point, angle } of tips) {
+  const layers = [[], [], [], []];
+  for (const { point, angle } of [...tips, ...listRimPoints(getRandom)]) {
     // 0 at the fork of the trunk and about 1 at the rim, where the light falls.
     const exposure = Math.hypot((point[0] - CENTER_X) / 170, (point[1] - 250) / 205);
     const outwardAngle = getAngle([CENTER_X, 235], point);
-    for (let index = 0; index < 5; index += 1) {
-      const layerIndex = Math.min(3, Math.max(0, Math.floor(exposure * 2.6 + index * 0.5 - 1.5 + getRandom(0, 0.6))));
+    for (let index = 0; index < 4; index += 1) {
+      const layerIndex = Math.min(3, Math.max(0, Math.floor(exposure * 2.6 + index * 0.7 - 1.8 + getRandom(0, 0.6))));
       const sprigAngle = (index % 2 === 0 ? angle : outwardAngle) + getRandom(-1.3, 1.3);
-      const base = movePoint(point, getRandom(0, 2 * Math.PI), getRandom(0, 14 - index * 2.5));
+      const base = movePoint(point, getRandom(0, 2 * Math.PI), getRandom(0, 16 - index * 3));
       if (isInside(base, CROWN)) {
-        leaves[layerIndex].push(buildSprigPath(base, sprigAngle, getRandom(6.5, 8.5)));
+        layers[layerIndex].push(buildSprigPath(base, sprigAngle, getRandom(7.5, 10)));
       }
     }
   }
-  return {
-    canopy: tips.map(({ point }) => buildCirclePath(point, Math.round(getRandom(12, 18)))).join(''),
-    leaves: leaves.map((sprigs) => sprigs.join('')),
-  };
+  return layers.map((sprigs) => sprigs.join(''));
 }
 
 /** Wavy lines along the thick limbs. */
 function buildGrainPath(limbs, getRandom) {
   return limbs
-    .flatMap((samples) => {
-      const lineCount = Math.floor(samples[0].width / 8);
+.filter((samples) => samples.length === MAIN_SAMPLE_COUNT)
+.flatMap((samples) => {
+const lineCount = Math.floor(samples[0].width / 8);
       return Array.from({ length: lineCount }, (_, index) => {
         const phase = getRandom(0, 6);
         const getOffset = (fraction) => ((index + 0.5) / lineCount - 0.5) * 0.8 + 0.06 * Math.sin(phase + fraction * 11);
@@ -112,6 +123,20 @@ function buildHighlightPath(limbs) {
     .join('');
 }
 
+/** Half of the ocean around Miðgarðr, as three braided currents. A positive radiusY is the near half. */
+function buildSeaPath(radiusY, amplitude) {
+  return [0, 1, 2]
+    .map((strandIndex) => {
+      const points = Array.from({ length: 121 }, (_, index) => {
+        const angle = (Math.PI * index) / 120;
+        const swell = amplitude * Math.sin(angle * 15 + (strandIndex * 2 * Math.PI) / 3);
+        return [CENTER_X + Math.cos(angle) * SEA.radiusX, SEA.y + Math.sin(angle) * radiusY + swell];
+      });
+      return buildLinePath(points);
+    })
+    .join('');
+}
+
 function buildStarPath(getRandom) {
   const { width, height } = YGGDRASIL_SIZE;
   return Array.from({ length: 110 }, () =>
@@ -124,13 +149,15 @@ export function buildYggdrasilPaths() {
   const getRandom = createSeededRandom(20_270_111);
   const boughs = growLimbs(BOUGHS, [-1, 1], CROWN, getRandom);
   const roots = [...growLimbs(ROOTS, [-1, 1], ROOT_BALL, getRandom), ...growLimbs([TAP_ROOT], [1], ROOT_BALL, getRandom)];
-  const trunk = sampleCurve(TRUNK_CURVE.map(([x, y]) => [CENTER_X + x, y]), 31, (fraction) => 45 + 42 * (fraction - 0.62) ** 2);
+  const trunk = sampleCurve(TRUNK_CURVE.map(([x, y]) => [CENTER_X + x, y]), MAIN_SAMPLE_COUNT, (fraction) => 45 + 42 * (fraction - 0.62) ** 2);
   const limbs = [trunk, ...boughs, ...roots];
   return {
     stars: buildStarPath(getRandom),
     wood: limbs.map((samples) => buildBandPath(samples)).join(''),
     highlights: buildHighlightPath(limbs),
     grain: buildGrainPath(limbs, getRandom),
-    ...buildFoliage(boughs, getRandom),
+    leaves: buildLeafLayers(boughs, getRandom),
+    farSea: buildSeaPath(-30, 2.4),
+    nearSea: buildSeaPath(58, 3.6),
   };
 }

@@ -83,6 +83,7 @@ export function RagnarokScene() {
           fill={COLORS.silhouette}
         />
         <EmblemShape
+          isMirrored
           emblem={RAGNAROK_EMBLEMS.serpent}
           x={226}
           y={92}

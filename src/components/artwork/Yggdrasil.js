@@ -9,29 +9,11 @@ import {
 import { useTheme } from '../../utils/hooks/useTheme.js';
 import { EmblemShape } from './EmblemShape.js';
 
-// The ocean around Miðgarðr passes behind the trunk, then in front of it.
-const FAR_SEA_PATH = 'M62 344A133 30 0 0 1 328 344';
-const NEAR_SEA_PATH = 'M62 344A133 56 0 0 0 328 344';
-
-function Sea({ path, width, palette }) {
+function Sea({ path, palette }) {
   return (
     <>
-      <Path
-        d={path}
-        fill="none"
-        stroke={palette.sea}
-        strokeOpacity={0.3}
-        strokeWidth={width * 2.2}
-      />
-      <Path d={path} fill="none" stroke={palette.sea} strokeWidth={width} />
-      <Path
-        d={path}
-        fill="none"
-        stroke={palette.surf}
-        strokeOpacity={0.8}
-        strokeDasharray="14 5 3 5"
-        strokeLinecap="round"
-      />
+      <Path d={path} fill="none" stroke={palette.sea} strokeOpacity={0.75} strokeWidth={6} />
+      <Path d={path} fill="none" stroke={palette.surf} strokeWidth={0.9} />
     </>
   );
 }
@@ -40,6 +22,7 @@ function Sea({ path, width, palette }) {
 export function Yggdrasil({ paths }) {
   const palette = YGGDRASIL_COLORS[useTheme().isDark ? 'dark' : 'light'];
   const auraId = useId();
+  const canopyId = useId();
   const woodId = useId();
   const { width, height } = YGGDRASIL_SIZE;
   const [backLeaves, ...frontLeaves] = paths.leaves;
@@ -50,6 +33,10 @@ export function Yggdrasil({ paths }) {
           <Stop offset={0} stopColor={palette.aura} stopOpacity={0.85} />
           <Stop offset={0.55} stopColor={palette.aura} stopOpacity={0.4} />
           <Stop offset={1} stopColor={palette.aura} stopOpacity={0} />
+        </RadialGradient>
+        <RadialGradient id={canopyId}>
+          <Stop offset={0.6} stopColor={palette.canopy} />
+          <Stop offset={1} stopColor={palette.canopy} stopOpacity={0} />
         </RadialGradient>
         <LinearGradient id={woodId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.45} stopColor={palette.woodTop} />
@@ -64,9 +51,9 @@ export function Yggdrasil({ paths }) {
         fill={`url(#${auraId})`}
       />
       <Path d={paths.stars} fill={palette.stars} fillOpacity={0.6} />
-      <Path d={paths.canopy} fill={palette.canopy} />
+      <Ellipse cx={width / 2} cy={150} rx={width / 2} ry={145} fill={`url(#${canopyId})`} />
       <Path d={backLeaves} fill={palette.leaves[0]} />
-      <Sea path={FAR_SEA_PATH} width={4} palette={palette} />
+      <Sea path={paths.farSea} palette={palette} />
       <Path d={paths.wood} fill={`url(#${woodId})`} />
       <Path d={paths.highlights} fill={palette.highlight} fillOpacity={0.3} />
       <Path
@@ -80,7 +67,7 @@ export function Yggdrasil({ paths }) {
       {frontLeaves.map((path, index) => (
         <Path key={index} d={path} fill={palette.leaves[index + 1]} />
       ))}
-      <Sea path={NEAR_SEA_PATH} width={7} palette={palette} />
+      <Sea path={paths.nearSea} palette={palette} />
       {YGGDRASIL_ANIMALS.map((animal) => (
         <EmblemShape key={animal.emblem} {...animal} fill={palette.animal} />
       ))}

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Glow } from '../../../components/artwork/Glow.js';
 import { FavouriteButton } from '../../../components/FavouriteButton.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
@@ -17,6 +19,29 @@ const ARTICLES_BY_TYPE = {
   prayer: PracticeArticle,
 };
 
+// Past this scroll offset the large title has left the screen, so the header shows it.
+const TITLE_OFFSET = 230;
+
+function EntryFrame({ entry, children }) {
+  const [isTitleInHeader, setIsTitleInHeader] = useState(false);
+  const actions = (
+    <>
+      <SpeechButton texts={listSpokenTexts(entry)} />
+      <FavouriteButton target={{ targetType: 'entry', targetId: entry.id, label: entry.title }} />
+    </>
+  );
+  return (
+    <Screen title={isTitleInHeader && entry.title} actions={actions} backdrop={<Glow />}>
+      <ScreenScrollView
+        scrollEventThrottle={50}
+        onScroll={(event) => setIsTitleInHeader(event.nativeEvent.contentOffset.y > TITLE_OFFSET)}
+      >
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
 export function EntryScreen({ route }) {
   const query = useContentQuery(getEntry, route.params.entryId);
   const entry = query.data;
@@ -29,18 +54,10 @@ export function EntryScreen({ route }) {
     );
   }
   const Article = ARTICLES_BY_TYPE[entry.type] ?? LoreArticle;
-  const actions = (
-    <>
-      <SpeechButton texts={listSpokenTexts(entry)} />
-      <FavouriteButton target={{ targetType: 'entry', targetId: entry.id, label: entry.title }} />
-    </>
-  );
   return (
-    <Screen actions={actions} backdrop={<Glow />}>
-      <ScreenScrollView>
-        <Article entry={entry} />
-        <EntryReferences entry={entry} />
-      </ScreenScrollView>
-    </Screen>
+    <EntryFrame entry={entry}>
+      <Article entry={entry} />
+      <EntryReferences entry={entry} />
+    </EntryFrame>
   );
 }
