@@ -7,6 +7,7 @@ import { ScreenScrollView } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { COMPASS_MODES, TAP_SPIN } from '../../constants/compass.js';
 import { SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../utils/hooks/useTheme.js';
 import { CastStones } from './CastStones.js';
 import { Notice } from './Notice.js';
 import { ReadingProvenance } from './ReadingProvenance.js';
@@ -18,6 +19,7 @@ import { WriteNoteButton } from './WriteNoteButton.js';
 
 /** runes is from listRuneReadings. */
 export function RuneCompass({ runes }) {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const [runeCount, setRuneCount] = useState(1);
@@ -69,7 +71,12 @@ export function RuneCompass({ runes }) {
         )}
         <ReadingProvenance />
       </ScreenScrollView>
-      <View style={[styles.actions, { paddingBottom: insets.bottom + SPACING.small }]}>
+      <View
+        style={[
+          styles.actions,
+          { borderColor: colors.border, paddingBottom: insets.bottom + SPACING.small },
+        ]}
+      >
         <Button
           label={spin ? mode.repeatLabel : mode.startLabel}
           isDisabled={isSpinning}
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.small,
+    borderTopWidth: StyleSheet.hairlineWidth,
   },
   action: { flex: 1, paddingHorizontal: SPACING.small },
 });

@@ -58,7 +58,7 @@ function VegvisirHistory() {
   }
   return (
     <>
-      <SectionHeading trailing={<ProvenanceLabel provenance={entry.provenance} />}>
+      <SectionHeading trailing={<ProvenanceLabel provenance="modern" />}>
         The real story
       </SectionHeading>
       <Prose paragraphs={entry.paragraphs} />

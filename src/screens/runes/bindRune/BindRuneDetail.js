@@ -1,0 +1,56 @@
+import { ElderRuneGlyph } from '../../../components/artwork/ElderRuneGlyph.js';
+import { EmblemBadge } from '../../../components/artwork/EmblemBadge.js';
+import { Glow } from '../../../components/artwork/Glow.js';
+import { Button } from '../../../components/Button.js';
+import { DetailHeading } from '../../../components/DetailHeading.js';
+import { FavouriteButton } from '../../../components/FavouriteButton.js';
+import { ListCard } from '../../../components/ListCard.js';
+import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
+import { Screen, ScreenScrollView } from '../../../components/Screen.js';
+import { listRunes } from '../../../utils/database/runeRepository.js';
+import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
+import { useContentQuery } from '../../../utils/hooks/useQuery.js';
+import { getElderRune } from '../../../utils/runes/getElderRune.js';
+import { BindRuneArtwork } from './BindRuneArtwork.js';
+import { DeleteButton } from './DeleteButton.js';
+import { ShareButton } from './ShareButton.js';
+
+export function BindRuneDetail({ bindRune, onEdit }) {
+  const { id, name, layers } = bindRune;
+  const openTarget = useOpenTarget();
+  const { data: runes } = useContentQuery(listRunes, 'elder');
+  const actions = (
+    <>
+      <DeleteButton bindRune={bindRune} />
+      <ShareButton getBindRune={() => bindRune} />
+      <FavouriteButton target={{ targetType: 'bindRune', targetId: id, label: name }} />
+    </>
+  );
+  return (
+    <Screen backdrop={<Glow centerY={230} />} actions={actions}>
+      <ScreenScrollView>
+        <DetailHeading
+          artwork={<BindRuneArtwork layers={layers} size={264} />}
+          overline="Your bind rune"
+          title={name}
+        >
+          <ProvenanceLabel provenance="modern" />
+        </DetailHeading>
+        <Button label="Edit" icon="create-outline" variant="secondary" onPress={onEdit} />
+        {layers.map(({ runeId }) => (
+          <ListCard
+            key={runeId}
+            leading={
+              <EmblemBadge>
+                <ElderRuneGlyph runeId={runeId} size={26} />
+              </EmblemBadge>
+            }
+            title={getElderRune(runeId).name}
+            subtitle={runes?.find((rune) => rune.id === runeId).keywords}
+            onPress={() => openTarget({ targetType: 'rune', targetId: runeId })}
+          />
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText.js';
+import { ElderRuneGlyph } from '../../../components/artwork/ElderRuneGlyph.js';
+import { EmblemBadge } from '../../../components/artwork/EmblemBadge.js';
+import { Button } from '../../../components/Button.js';
+import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
+import { Sheet } from '../../../components/Sheet.js';
+import { SPACING } from '../../../constants/theme.js';
+import { getElderRune } from '../../../utils/runes/getElderRune.js';
+import { BindRuneArtwork } from './BindRuneArtwork.js';
+
+export function FormulaSheet({ formula, onUse, onClose }) {
+  return (
+    <Sheet title={formula.name} onClose={onClose}>
+      <View style={styles.summary}>
+        <BindRuneArtwork layers={formula.layers} size={180} />
+        <AppText preset="subtitle" align="center">
+          {formula.intention}
+        </AppText>
+        <ProvenanceLabel provenance="modern" />
+      </View>
+      {formula.runes.map(({ runeId, reason }) => (
+        <View key={runeId} style={styles.reason}>
+          <EmblemBadge>
+            <ElderRuneGlyph runeId={runeId} size={26} />
+          </EmblemBadge>
+          <View style={styles.reasonText}>
+            <AppText preset="cardTitle">{getElderRune(runeId).name}</AppText>
+            <AppText preset="caption" color="textSecondary">
+              {reason}
+            </AppText>
+          </View>
+        </View>
+      ))}
+      <Button label="Use this formula" onPress={onUse} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: SPACING.small },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  reasonText: { flex: 1 },
+});

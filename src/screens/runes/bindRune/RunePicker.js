@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../../constants/theme.js';
+import { ELDER_FUTHARK } from '../../../constants/elderFuthark.js';
+import { KEY_INSET, RuneKey } from './RuneKey.js';
+
+/** The 24 runes in seven columns. children fill the rest of the last row. */
+export function RunePicker({ layers, onToggle, children }) {
+  return (
+    <View style={styles.grid}>
+      {ELDER_FUTHARK.map(({ id, name }) => (
+        <RuneKey
+          key={id}
+          role="checkbox"
+          label={name}
+          runeId={id}
+          isChecked={layers.some((layer) => layer.runeId === id)}
+          onPress={() => onToggle(id)}
+          style={styles.key}
+        />
+      ))}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -KEY_INSET },
+  key: { width: '14.28%', minWidth: 0, height: 49 },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    width: '57%',
+    padding: KEY_INSET,
+  },
+});
