@@ -3,29 +3,30 @@ export const RUNE_SCRIPTS = {
   elder: {
     name: 'Elder Futhark',
     shortName: 'Elder',
+    sample: 'ᚠᚢᚦᚨᚱᚲ',
     color: 'accent',
-    period: '2nd to 8th century',
-    summary: 'The oldest row of runes, used across the Germanic world before the Viking Age.',
+    summary:
+      'The oldest row: 24 runes, used across the Germanic world from the 2nd century to the 8th.',
   },
   younger: {
     name: 'Younger Futhark',
     shortName: 'Younger',
+    sample: 'ᚠᚢᚦᚬᚱᚴ',
     color: 'norse',
-    period: '8th to 12th century',
-    summary: 'The sixteen runes that the Vikings wrote, in two styles.',
+    summary: 'The 16 runes that the Vikings wrote, from the 8th century to the 12th.',
   },
   anglosaxon: {
     name: 'Anglo-Saxon Futhorc',
     shortName: 'Anglo-Saxon',
+    sample: 'ᚠᚢᚦᚩᚱᚳ',
     color: 'anglosaxon',
-    period: '5th to 11th century',
-    summary: 'The row of England and Frisia, which grew to fit new sounds.',
+    summary: 'The row of England and Frisia, which grew to fit new sounds from the 5th century on.',
   },
   ogham: {
     name: 'Ogham',
     shortName: 'Ogham',
+    sample: '᚛ᚑᚌᚐᚋ᚜',
     color: 'celtic',
-    period: 'From the 4th century',
     summary: 'Not runes, but the early Irish alphabet, cut up the edge of a standing stone.',
   },
 };

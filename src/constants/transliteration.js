@@ -68,3 +68,12 @@ export const OGHAM_END_MARK = '᚜';
 export const DIGRAPH_SEPARATOR = '\u200c';
 
 export const MAX_TRANSLATOR_LENGTH = 500;
+
+export const RUNE_FONT_SIZES = [
+  { maxLength: 8, fontSize: 44 },
+  { maxLength: 40, fontSize: 30 },
+  { maxLength: 160, fontSize: 24 },
+  { maxLength: Infinity, fontSize: 18 },
+];
+
+export const TRANSLATOR_EXAMPLES = ['Freyja', 'Strength', 'Deyr fé, deyja frændr'];

@@ -24,7 +24,7 @@ export async function getRuneInRow(contentDatabase, runeId) {
   return {
     ...rune,
     number: index + 1,
-    runeCount: runes.length,
+    rowGlyphs: runes.map(({ glyph }) => glyph),
     previousRune: runes.at(index - 1),
     nextRune: runes[(index + 1) % runes.length],
   };

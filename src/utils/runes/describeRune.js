@@ -20,3 +20,20 @@ export function listSpokenTexts(rune) {
     rune.reversedMeaning ?? rune.symmetryNote,
   ].filter(Boolean);
 }
+
+/** Returns spellRunes(text), which names each glyph for a screen reader: "ᚠᚢ" becomes "Fehu Uruz". */
+export function createRuneSpeller(runes) {
+  const namesByGlyph = new Map(
+    runes.flatMap(({ glyph, shortTwigGlyph = glyph, name }) => [
+      [glyph, name],
+      [shortTwigGlyph, name],
+    ]),
+  );
+  return (text) =>
+    text
+      .replace(/[᚛᚜]/g, '')
+      .replace(/[\u1680᛫]/g, ', ')
+      .replace(/[\u1681-\u16ff]/g, (glyph) => ` ${namesByGlyph.get(glyph) ?? glyph}`)
+      .replace(/ +/g, ' ')
+      .trim();
+}

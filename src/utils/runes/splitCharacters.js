@@ -6,3 +6,8 @@ const CHARACTER_PATTERN =
 export function splitCharacters(text) {
   return text.match(CHARACTER_PATTERN) ?? [];
 }
+
+/** Soft hyphens, zero-width spaces and direction marks arrive unseen in pasted text. */
+export function removeInvisibleCharacters(text) {
+  return text.replace(/[\u00ad\u200b\u200c\u200e\u200f\u2060\ufeff]/g, '');
+}

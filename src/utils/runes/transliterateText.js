@@ -8,10 +8,8 @@ import {
   RUNIC_DIVIDER,
   TRANSLITERATION_SCRIPTS,
 } from '../../constants/transliteration.js';
-import { splitCharacters } from './splitCharacters.js';
+import { removeInvisibleCharacters, splitCharacters } from './splitCharacters.js';
 
-// Soft hyphens, zero-width spaces and direction marks arrive unseen in pasted text.
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200c\u200e\u200f\u2060\ufeff]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Returns the keys of GLYPHS_BY_LETTER that spell character, or null if it is not a Latin letter. */
@@ -33,7 +31,7 @@ function findLetters(character) {
 function parseCharacters(text) {
   return splitCharacters(text)
     .map((character, index) => {
-      const source = character.replace(INVISIBLE_CHARACTERS, '').toLowerCase().normalize('NFC');
+      const source = removeInvisibleCharacters(character).toLowerCase().normalize('NFC');
       const hasSeparator = character.includes(DIGRAPH_SEPARATOR);
       return { index, source, hasSeparator, letters: findLetters(source) };
     })

@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
 import { groupRunes } from '../../../utils/runes/groupRunes.js';
 import { RuneTile } from './RuneTile.js';
 
-// Each count keeps the script's groups on even rows: ættir of 8, 6 or 5, and aicmi of 5.
+// Groups of eight fill rows of four, and groups of five or six fill rows of three.
 const COLUMN_COUNTS = {
   elder: { phone: 4, tablet: 8 },
   younger: { phone: 3, tablet: 6 },

@@ -1,0 +1,60 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton.js';
+import { TextField } from '../../../components/TextField.js';
+import { SPACING } from '../../../constants/theme.js';
+import { TEXT_PRESETS } from '../../../constants/typography.js';
+import { useServices } from '../../../utils/hooks/useRuntime.js';
+import { pickName } from '../../../utils/names/nameEntries.js';
+import { ICON_ACTION_STYLE } from '../ActionRow.js';
+
+/** roleName is the form field whose value decides between men's and women's names. */
+export function NameField({ form, name, roleName, label, placeholder, nameEntries }) {
+  const { random } = useServices();
+  const labelHeight = TEXT_PRESETS.label.lineHeight * useWindowDimensions().fontScale;
+  const { field, fieldState } = useController({ control: form.control, name });
+
+  function suggestName() {
+    const values = form.getValues();
+    field.onChange(
+      pickName(nameEntries, {
+        role: values[roleName],
+        excludedNames: [values.givenName, values.parentName],
+        randomNumber: random.getRandomNumber(),
+      }),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <TextField
+        label={label}
+        placeholder={placeholder}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        style={styles.field}
+      />
+      <IconButton
+        label={`Suggest a ${label.toLowerCase()}`}
+        icon="dice-outline"
+        color="accent"
+        background="surfaceRaised"
+        isDisabled={nameEntries.length === 0}
+        onPress={suggestName}
+        style={[ICON_ACTION_STYLE, { marginTop: labelHeight + 6 }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.small },
+  field: { flex: 1 },
+});
