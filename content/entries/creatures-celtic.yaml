@@ -107,7 +107,7 @@
   linkedIds: [aos-si, kelpie, tylwyth-teg]
   body: |
     The púca of Irish folklore comes as a black horse, a goat or an eagle. His favourite sport is to get a late walker onto his back, gallop over bog and cliff all night, and throw the rider off shaken but alive. Crofton Croker printed such tales in Fairy Legends and Traditions of the South of Ireland (1825).
-    Yeats (Fairy and Folk Tales of the Irish Peasantry, 1888) says that November Day is sacred to him, and that he could then be asked about the year ahead. Children were warned off late blackberries because the púca had fouled them. The Welsh pwca and the English Puck share his name.
+    Yeats (Fairy and Folk Tales of the Irish Peasantry, 1888) says that November Day is sacred to him, and suggests that he was the talking horse of one tale, which foretold the coming year at that season. Children were warned off late blackberries because the púca had fouled them. The Welsh pwca and the English Puck share his name.
   source: Irish folklore; Croker, Fairy Legends; Yeats, Fairy and Folk Tales of the Irish Peasantry
 
 - id: selkie

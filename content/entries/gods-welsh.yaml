@@ -292,7 +292,7 @@
   textLinks:
     - { name: Ceridwen }
   body: |
-    Medieval Welsh poets, in the Black Book of Carmarthen and the Book of Taliesin, name Ceridwen and her cauldron as a source of awen, poetic inspiration. Her story, Hanes Taliesin, survives only in copies of the sixteenth century and later. There she brews wisdom for a year and a day for her ugly son, but the three potent drops fall on the servant boy Gwion. She hunts him from shape to shape, swallows him as a grain of wheat, and bears him again as Taliesin.
+    Medieval Welsh poets treat Ceridwen as a source of awen, poetic inspiration. The Black Book of Carmarthen names her, and the Book of Taliesin speaks of her cauldron. Her story, Hanes Taliesin, survives only in copies of the sixteenth century and later. There she brews wisdom for a year and a day for her ugly son, but the three potent drops fall on the servant boy Gwion. She hunts him from shape to shape, swallows him as a grain of wheat, and bears him again as Taliesin.
     In these sources she is a sorceress and a kind of muse. Antiquaries, above all Edward Davies in 1809, promoted her to a great goddess of the Britons, and as a goddess she is now honoured in Wicca and modern Druidry.
   source: Black Book of Carmarthen; Book of Taliesin; Hanes Taliesin
 
