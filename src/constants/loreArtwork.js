@@ -48,7 +48,7 @@ export const REALM_COLORS = {
 };
 
 export const RAGNAROK_EMBLEMS = {
-  wolf: 'wolf-howl',
+  wolf: 'wolf-head',
   serpent: 'sea-serpent',
   ship: 'drakkar',
   duel: 'crossed-swords',

@@ -94,7 +94,7 @@ export function RagnarokScene() {
         <EmblemShape
           emblem={RAGNAROK_EMBLEMS.wolf}
           x={18}
-          y={64}
+          y={72}
           size={112}
           fill={COLORS.silhouette}
         />
