@@ -1,1 +1,4 @@
-export const JOURNAL_SCREENS = {};
+import { ROUTES } from '../../constants/routes.js';
+import { NoteEditorScreen } from './NoteEditorScreen.js';
+
+export const JOURNAL_SCREENS = { [ROUTES.noteEditor]: NoteEditorScreen };

@@ -1,16 +1,17 @@
+import { createOperationQueue } from '../createOperationQueue.js';
+
 /**
  * Wraps an expo-sqlite connection so that operations run one at a time, in call order. On the bare
  * connection, a concurrent query would join whichever transaction is open.
  */
-export function createUserDatabase(connection) {
+export function createUserDatabase(initialConnection) {
   const listeners = new Set();
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createOperationQueue();
+  let connection = initialConnection;
+  let resetCount = 0;
 
-  function enqueueOperation(operation) {
-    const result = lastOperation.then(() => operation(connection));
-    // The caller receives the rejection through result; the queue itself continues.
-    lastOperation = result.catch(() => undefined);
-    return result;
+  function notifyListeners() {
+    listeners.forEach((listener) => listener());
   }
 
   return {
@@ -19,7 +20,7 @@ export function createUserDatabase(connection) {
       enqueueOperation(() => connection.getFirstAsync(sql, params)),
 
     /** Runs operation(connection) alone and outside a transaction, as VACUUM requires. */
-    runExclusively: enqueueOperation,
+    runExclusively: (operation) => enqueueOperation(() => operation(connection)),
 
     /** Runs task(transaction) atomically, notifies subscribers, and resolves to the task's result. */
     async write(task) {
@@ -29,9 +30,21 @@ export function createUserDatabase(connection) {
           result = await task(connection);
         }),
       );
-      listeners.forEach((listener) => listener());
+      notifyListeners();
       return result;
     },
+
+    /** Runs eraseData(connection) alone. It resolves to the empty connection to use from then on. */
+    async reset(eraseData) {
+      await enqueueOperation(async () => {
+        connection = await eraseData(connection);
+        resetCount += 1;
+      });
+      notifyListeners();
+    },
+
+    /** A delayed write compares this with its earlier value, to avoid restoring erased data. */
+    getResetCount: () => resetCount,
 
     subscribe(listener) {
       listeners.add(listener);

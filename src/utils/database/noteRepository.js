@@ -48,6 +48,10 @@ export async function searchNotes(userDatabase, query) {
   }));
 }
 
+export async function hasNotes(userDatabase) {
+  return (await userDatabase.getFirstAsync('SELECT 1 FROM note LIMIT 1')) !== null;
+}
+
 /** Lists every tag in use, the most frequent first. */
 export async function listTags(userDatabase) {
   const rows = await userDatabase.getAllAsync(

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Chip, ChipGroup } from '../../components/Chip.js';
+import { ROUTES } from '../../constants/routes.js';
+import { loadDailyOrigins } from '../../utils/database/journalQueries.js';
+import { useLocalDate } from '../../utils/hooks/useLocalDate.js';
+import { useContentQuery } from '../../utils/hooks/useQuery.js';
+
+const PROMPT_LABELS = { rune: 'Today’s rune', stanza: 'Today’s stanza' };
+
+/** Starts a note from the rune or the stanza of the day. */
+export function DailyPrompts({ icon, style }) {
+  const navigation = useNavigation();
+  const { data: origins } = useContentQuery(loadDailyOrigins, useLocalDate());
+  return (
+    <ChipGroup style={style}>
+      {Object.entries(PROMPT_LABELS).map(([kind, label]) => (
+        <Chip
+          key={kind}
+          label={label}
+          icon={icon}
+          accessibilityHint="Starts a journal entry"
+          isDisabled={!origins}
+          onPress={() => navigation.navigate(ROUTES.noteEditor, { origin: origins[kind] })}
+        />
+      ))}
+    </ChipGroup>
+  );
+}

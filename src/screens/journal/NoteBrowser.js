@@ -1,0 +1,44 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchField } from '../../components/SearchField.js';
+import { MAX_QUERY_LENGTH } from '../../constants/search.js';
+import { SPACING } from '../../constants/theme.js';
+import { listTags } from '../../utils/database/noteRepository.js';
+import { useUserQuery } from '../../utils/hooks/useQuery.js';
+import { NoteList } from './NoteList.js';
+import { TagFilter } from './TagFilter.js';
+
+/** The search field, the tag filter and the notes that match them. */
+export function NoteBrowser() {
+  const [query, setQuery] = useState('');
+  const [chosenTag, setChosenTag] = useState(null);
+  const deferredQuery = useDeferredValue(query);
+  const { data: tags } = useUserQuery(listTags);
+  // The chosen tag is gone once its last note drops it.
+  const tag = tags?.includes(chosenTag) ? chosenTag : null;
+
+  const clearFilters = useCallback(() => {
+    setQuery('');
+    setChosenTag(null);
+  }, []);
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchField
+          label="Search your journal"
+          value={query}
+          maxLength={MAX_QUERY_LENGTH}
+          onChangeText={setQuery}
+        />
+        {tags?.length > 0 && <TagFilter tags={tags} selectedTag={tag} onSelect={setChosenTag} />}
+      </View>
+      <NoteList query={deferredQuery} tag={tag} onClearFilters={clearFilters} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.tiny, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
+});

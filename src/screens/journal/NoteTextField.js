@@ -1,0 +1,39 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { AppTextInput } from '../../components/AppTextInput.js';
+import { NOTE_FIELDS } from '../../constants/journal.js';
+import { fitEdit } from '../../utils/journal/fitEdit.js';
+
+/**
+ * The title or the body, growing with its text. TextInput's maxLength is not used, because it cuts a
+ * paste silently. onEdit receives { name, length, omittedCount }.
+ */
+export function NoteTextField({ control, name, onEdit, style, ...inputProps }) {
+  const { label, maxLength, isSingleParagraph } = NOTE_FIELDS[name];
+  const {
+    field: { ref, value, onChange },
+  } = useController({ control, name });
+
+  function changeText(inputText) {
+    const editedText = isSingleParagraph ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
+    const { text, omittedCount } = fitEdit(value, editedText, maxLength);
+    onChange(text);
+    onEdit({ name, length: text.length, omittedCount });
+  }
+
+  return (
+    <AppTextInput
+      ref={ref}
+      multiline
+      scrollEnabled={false}
+      label={label}
+      value={value}
+      onChangeText={changeText}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ input: { padding: 0 } });
