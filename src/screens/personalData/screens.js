@@ -1,1 +1,4 @@
-export const PERSONAL_DATA_SCREENS = {};
+import { ROUTES } from '../../constants/routes.js';
+import { PersonalDataScreen } from './PersonalDataScreen.js';
+
+export const PERSONAL_DATA_SCREENS = { [ROUTES.personalData]: PersonalDataScreen };

@@ -1,0 +1,151 @@
+import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
+import {
+  MAX_NOTE_BODY_LENGTH,
+  MAX_NOTE_TITLE_LENGTH,
+  MAX_TAG_LENGTH,
+  MAX_TAGS_PER_NOTE,
+} from '../../constants/journal.js';
+import { QUIZ_QUESTION_COUNT, QUIZ_TOPIC_LABELS } from '../../constants/quiz.js';
+import { TARGET_ROUTES } from '../../constants/routes.js';
+import { XP_RULES } from '../../constants/xp.js';
+import { buildNoteSearchText } from '../journal/noteSearchText.js';
+import {
+  BOOLEAN_TYPE,
+  enumType,
+  INSTANT_TYPE,
+  integerType,
+  listType,
+  LOCAL_DATE_TYPE,
+  nullableType,
+  NUMBER_TYPE,
+  objectType,
+  textType,
+  TIME_TYPE,
+} from './fieldTypes.js';
+
+// Far above any one award, and low enough that a sum of awards stays an exact integer.
+const MAX_AWARD_POINTS = 10_000;
+
+const REQUIRED_TEXT = textType({ minLength: 1 });
+const RUNE_ID = enumType(ELDER_FUTHARK.map((rune) => rune.id));
+const TARGET_FIELDS = {
+  targetType: enumType(Object.keys(TARGET_ROUTES)),
+  targetId: REQUIRED_TEXT,
+  label: REQUIRED_TEXT,
+};
+const REMINDER_FIELDS = { isReminderOn: BOOLEAN_TYPE, reminderOffsetDays: integerType(0, 7) };
+const TIMESTAMP_FIELDS = { createdAt: INSTANT_TYPE, updatedAt: INSTANT_TYPE };
+
+const areDistinct = (values) => new Set(values).size === values.length;
+
+/**
+ * The sections of a backup. A field's column is its name in snake_case. keyFields identify a record;
+ * one with updatedAt replaces an older record of that key. getDerivedFields adds columns on import.
+ */
+export const BACKUP_SECTIONS = {
+  notes: {
+    table: 'note',
+    keyFields: ['id'],
+    fields: {
+      id: REQUIRED_TEXT,
+      title: textType({ maxLength: MAX_NOTE_TITLE_LENGTH }),
+      tags: listType(
+        textType({ minLength: 1, maxLength: MAX_TAG_LENGTH }),
+        (tags) => tags.length <= MAX_TAGS_PER_NOTE && areDistinct(tags),
+      ),
+      origin: nullableType(objectType(TARGET_FIELDS)),
+      ...TIMESTAMP_FIELDS,
+      body: textType({ maxLength: MAX_NOTE_BODY_LENGTH }),
+    },
+    getDerivedFields: (note) => ({ searchText: buildNoteSearchText(note) }),
+  },
+  events: {
+    table: 'user_event',
+    keyFields: ['id'],
+    fields: {
+      id: REQUIRED_TEXT,
+      title: REQUIRED_TEXT,
+      description: textType(),
+      startDate: LOCAL_DATE_TYPE,
+      time: nullableType(TIME_TYPE),
+      repeatsYearly: BOOLEAN_TYPE,
+      ...REMINDER_FIELDS,
+      ...TIMESTAMP_FIELDS,
+    },
+  },
+  bindRunes: {
+    table: 'bind_rune',
+    keyFields: ['id'],
+    fields: {
+      id: REQUIRED_TEXT,
+      name: REQUIRED_TEXT,
+      layers: listType(
+        objectType({ runeId: RUNE_ID, isMirrored: BOOLEAN_TYPE, offset: NUMBER_TYPE }),
+        (layers) =>
+          layers.length >= 2 &&
+          layers.length <= 5 &&
+          areDistinct(layers.map((layer) => layer.runeId)),
+      ),
+      ...TIMESTAMP_FIELDS,
+    },
+  },
+  favourites: {
+    table: 'favourite',
+    keyFields: ['targetType', 'targetId'],
+    fields: { ...TARGET_FIELDS, createdAt: INSTANT_TYPE },
+  },
+  compassSpins: {
+    table: 'compass_spin',
+    keyFields: ['id'],
+    fields: {
+      id: REQUIRED_TEXT,
+      runes: listType(
+        objectType({ runeId: RUNE_ID, isReversed: BOOLEAN_TYPE }),
+        (runes) => [1, 3].includes(runes.length) && areDistinct(runes.map((rune) => rune.runeId)),
+      ),
+      createdAt: INSTANT_TYPE,
+    },
+  },
+  quizAttempts: {
+    table: 'quiz_attempt',
+    keyFields: ['id'],
+    fields: {
+      id: REQUIRED_TEXT,
+      topic: enumType(Object.keys(QUIZ_TOPIC_LABELS)),
+      questionIds: listType(REQUIRED_TEXT),
+      correctCount: integerType(0, QUIZ_QUESTION_COUNT),
+      createdAt: INSTANT_TYPE,
+    },
+  },
+  xpEvents: {
+    table: 'xp_event',
+    keyFields: ['reason', 'refKey'],
+    fields: {
+      reason: enumType(Object.keys(XP_RULES)),
+      refKey: REQUIRED_TEXT,
+      points: integerType(0, MAX_AWARD_POINTS),
+      localDate: LOCAL_DATE_TYPE,
+      createdAt: INSTANT_TYPE,
+    },
+  },
+  readingPositions: {
+    table: 'reading_position',
+    keyFields: ['workId'],
+    fields: { workId: REQUIRED_TEXT, passageId: REQUIRED_TEXT, updatedAt: INSTANT_TYPE },
+  },
+  observancePreferences: {
+    table: 'observance_preference',
+    keyFields: ['observanceId'],
+    fields: {
+      observanceId: REQUIRED_TEXT,
+      isMuted: BOOLEAN_TYPE,
+      ...REMINDER_FIELDS,
+      updatedAt: INSTANT_TYPE,
+    },
+  },
+};
+
+/** The record's key as it is stored. */
+export function getRecordKey({ keyFields, fields }, record) {
+  return keyFields.map((name) => fields[name].encode(record[name])).join('\0');
+}
