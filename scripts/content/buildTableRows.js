@@ -24,7 +24,8 @@ function buildWorkRows({ id, collection, texts }) {
 }
 
 function buildWorkNameRows({ id, title, englishTitle, altNames = [] }) {
-  return [title, englishTitle, ...altNames].map((name) => ({
+  return [title, englishTitle, ...altNames].map((name, rank) => ({
+ rank,
     name: removeReferenceWords(tokenizeSearchText(name)).join(' '),
     work_id: id,
   }));

@@ -14,8 +14,8 @@ CREATE TABLE work (
   about TEXT NOT NULL
 );
 
--- The normalised titles of each text, for references such as "havamal 77".
-CREATE TABLE work_name (name TEXT NOT NULL, work_id TEXT NOT NULL);
+-- The normalised titles of each text, for references such as "havamal 77". The main title has rank 0.
+CREATE TABLE work_name (name TEXT NOT NULL, rank INTEGER NOT NULL, work_id TEXT NOT NULL);
 
 CREATE TABLE chapter (
   id TEXT PRIMARY KEY,

@@ -91,5 +91,5 @@ export const FAVOURITE_GROUP_LABELS = {
 // Suggested to someone who has read nothing yet.
 export const FIRST_CHAPTER = {
   id: 'poetic-edda/havamal/chapter-1',
-  title: 'Hávamál, the words of Óðinn',
+  title: 'Hávamál: the words of Óðinn',
 };

@@ -14,7 +14,9 @@ import { createFakeServices } from '../fakes/createFakeServices.js';
 configure({ asyncUtilTimeout: 15_000 });
 
 // Captured before any test installs fake timers.
-const scheduleImmediate = setImmediate;
+const setRealTimeout = setTimeout;
+// React Native's mock of a native animation, such as a screen transition, ends after 16 ms.
+const ANIMATION_DURATION_MS = 20;
 const appStateListeners = new Set();
 
 beforeEach(() => {
@@ -24,9 +26,9 @@ beforeEach(() => {
   });
 });
 
-/** Lets pending queries and their renders finish. */
+/** Lets pending queries, transitions and their renders finish. */
 export function flushEffects() {
-  return act(() => new Promise((resolve) => scheduleImmediate(resolve)));
+  return act(() => new Promise((resolve) => setRealTimeout(resolve, ANIMATION_DURATION_MS)));
 }
 
 /** Launches the whole app on Today. options are those of createFakeServices; pass earlier services to relaunch. */

@@ -44,7 +44,8 @@ async function searchReference(contentDatabase, words) {
   const { titleWords, numbers } = reference;
   // The words hold only letters and digits, so they contain no GLOB wildcard.
   const titleMatches = await contentDatabase.getAllAsync(
-    'SELECT work_id AS workId FROM work_name WHERE name GLOB ? GROUP BY work_id ORDER BY min(length(name))',
+    `SELECT work_id AS workId FROM work_name WHERE name GLOB ?
+     GROUP BY work_id ORDER BY min(rank), min(length(name))`,
     [`${titleWords.join('* ')}*`],
   );
   const passages = await Promise.all(
