@@ -95,6 +95,11 @@ export const scenes = [
       await scrollPage(page, 9000);
       await capture('surname-derivation');
       await captureShareSheet(page, capture, 'surname-share');
+      await pressButton(page, 'Save');
+      await openTab(page, 'Library');
+      await pressButton(page, /^Favourites/);
+      await pressButton(page, /^Ástríðr/);
+      await capture('surname-saved');
     },
   },
 ];

@@ -19,13 +19,12 @@ function getPoint(position, radius) {
 }
 
 // Every second half-month starts in the middle of a month, which is where its label belongs.
-const monthLabels = HALF_MONTHS.flatMap(({ startDay }, index) => {
+export const MONTH_LABELS = HALF_MONTHS.flatMap(({ startDay }, index) => {
   const [x, y] = getPoint(index - 0.5, MONTH_RADIUS);
   return index % 2 === 1 ? [{ name: formatLocalDate(`2001-${startDay}`, 'MMM'), x, y }] : [];
 });
 
 export const WHEEL_PATHS = {
-  monthLabels,
   runes: buildRuneRingPath(RUNES, { center: 0, radius: RUNE_RADIUS, height: RUNE_HEIGHT }),
   spokes: buildStrokePath(
     RUNES.map((_, index) => [

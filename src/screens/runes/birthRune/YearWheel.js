@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { FONTS } from '../../../constants/typography.js';
+import { AppText } from '../../../components/AppText.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
-import { buildSectorPaths, WHEEL, WHEEL_PATHS } from '../../../utils/runes/yearWheel.js';
+import {
+  buildSectorPaths,
+  MONTH_LABELS,
+  WHEEL,
+  WHEEL_PATHS,
+} from '../../../utils/runes/yearWheel.js';
 
 /** The 24 half-months around children. activeIndex, an index into HALF_MONTHS, is highlighted. */
 export function YearWheel({ size, activeIndex, children }) {
   const { colors } = useTheme();
+  const scale = size / 300;
   const sector = activeIndex !== undefined && buildSectorPaths(activeIndex);
   return (
     <View aria-hidden style={[styles.wheel, { width: size, height: size }]}>
@@ -21,20 +27,24 @@ export function YearWheel({ size, activeIndex, children }) {
           {sector && <Path d={sector.outline} fill={colors.accent} />}
           {sector && <Path d={sector.rune} stroke={colors.onAccent} strokeWidth={2.2} />}
         </G>
-        {WHEEL_PATHS.monthLabels.map(({ name, x, y }) => (
-          <SvgText
-            key={name}
-            x={x}
-            y={y + 4}
-            textAnchor="middle"
-            fontFamily={FONTS.sans}
-            fontSize={13}
-            fill={colors.textSecondary}
-          >
-            {name}
-          </SvgText>
-        ))}
       </Svg>
+      {MONTH_LABELS.map(({ name, x, y }) => (
+        <AppText
+          key={name}
+          preset="small"
+          color="textSecondary"
+          allowFontScaling={false}
+          style={[
+            styles.month,
+            {
+              fontSize: 14 * scale,
+              transform: [{ translateX: x * scale }, { translateY: y * scale }],
+            },
+          ]}
+        >
+          {name}
+        </AppText>
+      ))}
       <View>{children}</View>
     </View>
   );
@@ -42,4 +52,5 @@ export function YearWheel({ size, activeIndex, children }) {
 
 const styles = StyleSheet.create({
   wheel: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  month: { position: 'absolute' },
 });

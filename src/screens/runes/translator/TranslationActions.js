@@ -10,6 +10,8 @@ import { ACTION_STYLE, ActionRow, ICON_ACTION_STYLE } from '../ActionRow.js';
 import { ShareButton } from '../ShareButton.js';
 import { SpelledRunes } from '../SpelledRunes.js';
 
+const LONG_TEXT_LENGTH = 120;
+
 export function TranslationActions({ translation }) {
   const copyText = useCopyText();
   const { script, scriptName, runes, latinText, output } = translation;
@@ -28,7 +30,12 @@ export function TranslationActions({ translation }) {
         <SpelledRunes script={script} size={getRuneFontSize(runes)}>
           {runes}
         </SpelledRunes>
-        <AppText preset="subtitle" color="textSecondary" align="center" style={styles.latinText}>
+        <AppText
+          preset={latinText.length > LONG_TEXT_LENGTH ? 'small' : 'subtitle'}
+          color="textSecondary"
+          align="center"
+          style={styles.latinText}
+        >
           {latinText}
         </AppText>
       </ShareButton>
