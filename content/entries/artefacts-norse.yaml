@@ -112,7 +112,7 @@
   textLinks:
     - { name: Gleipnir }
   body: |
-    After Fenrir had broken two iron fetters, Skírnir was sent down to the dwarves for a third. They made it of six things: the noise of the cat, the beard of the woman, the roots of the mountain, the sinews of the bear, the breath of the fish and the spittle of the bird. [[prose-edda/gylfaginning/34/8]] For proof, Gylfi is asked to notice that women have no beards, cats run silently and mountains lack roots. [[prose-edda/gylfaginning/34/9]]
+    After Fenrir had broken two strong fetters, Skírnir was sent down to the dwarves for a third. [[prose-edda/gylfaginning/34/5]] [[prose-edda/gylfaginning/34/7]] They made it of six things: the noise of the cat, the beard of the woman, the roots of the mountain, the sinews of the bear, the breath of the fish and the spittle of the bird. [[prose-edda/gylfaginning/34/8]] For proof, Gylfi is asked to notice that women have no beards, cats run silently and mountains lack roots. [[prose-edda/gylfaginning/34/9]]
     Gleipnir was as smooth and soft as a silk ribbon, and hardened as the wolf kicked. [[prose-edda/gylfaginning/34/11]] [[prose-edda/gylfaginning/34/16]] It cost Týr his hand, and it will hold until Ragnarök. [[prose-edda/gylfaginning/34/16]] [[prose-edda/gylfaginning/34/18]]
   source: Gylfaginning
 
@@ -143,7 +143,7 @@
   altNames: [Freyja’s Necklace, Necklace of the Brísings]
   emblem: gem-necklace
   summary: Freyja’s necklace, stolen by Loki and borrowed by Þórr
-  origin: Made by four dwarves, according to the late Sörla þáttr
+  origin: Not told in the Eddas; the late Sörla þáttr has four dwarves make Freyja a necklace
   linkedIds: [freyja, loki, heimdallr, thor]
   textLinks:
     - { name: Brísingamen }
@@ -179,7 +179,7 @@
   englishName: Andvari’s ring
   altNames: [Andvaranaut]
   emblem: ring
-  summary: The cursed ring that brings death to each of its owners
+  summary: The ring cursed to bring death to each of its owners
   origin: Taken by Loki from the dwarf Andvari
   linkedIds: [andvari, otr, fafnir, sigurdr, brynhildr, gudrun]
   textLinks:
@@ -240,7 +240,7 @@
     - { name: Suttungr’s mead }
   body: |
     Whoever drinks this mead becomes a poet or a scholar. Two dwarves brewed it from honey and the blood of Kvasir, in the cauldron Óðrerir and the vats Són and Boðn. [[prose-edda/skaldskaparmal/5/3]] They gave it up to the giant Suttungr, who set his daughter Gunnlöð to guard it inside a mountain. [[prose-edda/skaldskaparmal/5/6]] [[prose-edda/skaldskaparmal/6/4]]
-    Óðinn crawled in as a snake, lay with her for three nights, emptied all three vessels in three drinks and fled as an eagle. [[prose-edda/skaldskaparmal/6/4]] [[prose-edda/skaldskaparmal/6/5]] Most he spat into the gods’ vats. A little went out backwards, and that is the share of bad poets. [[prose-edda/skaldskaparmal/6/6]] In Hávamál he admits that he left Gunnlöð in tears. [[poetic-edda/havamal/110]]
+    Óðinn crawled in as a snake, lay with her for three nights, emptied all three vessels in three drinks and fled as an eagle. [[prose-edda/skaldskaparmal/6/4]] [[prose-edda/skaldskaparmal/6/5]] Most he spat into the gods’ vats. A little went out backwards, and that is the share of bad poets. [[prose-edda/skaldskaparmal/6/6]] Hávamál adds that he left Gunnlöð in tears. [[poetic-edda/havamal/110]]
   source: Skáldskaparmál; Hávamál
 
 - id: hlidskjalf
@@ -276,7 +276,7 @@
   textLinks:
     - { name: Grótti }
   body: |
-    Grótti ground out whatever was asked of it, but its stones were too big for anyone in Denmark to turn. [[prose-edda/skaldskaparmal/52/4]] King Fróði bought two strong slave women, Fenja and Menja, and had them grind gold, peace and happiness, with no more rest than the cuckoo keeps silent. [[prose-edda/skaldskaparmal/52/3]] [[prose-edda/skaldskaparmal/52/5]] They were of giant stock, and they ground out an army that killed him. [[poetic-edda/grottasongr/10]] [[prose-edda/skaldskaparmal/52/7]]
+    Grótti ground out whatever was asked of it, but its stones were too big for anyone in Denmark to turn. [[prose-edda/skaldskaparmal/52/4]] King Fróði bought two strong slave women, Fenja and Menja, and had them grind gold, peace and happiness, with no more rest than the cuckoo keeps silent. [[prose-edda/skaldskaparmal/52/3]] [[prose-edda/skaldskaparmal/52/5]] They were of giant stock, and they ground out an army that killed him. [[poetic-edda/grottasongr/9]] [[poetic-edda/grottasongr/10]] [[prose-edda/skaldskaparmal/52/7]]
     In the poem their fury splits the stone. [[poetic-edda/grottasongr/23]] In the prose the victor, Mýsingr, takes the mill aboard and has them grind salt until the ship sinks, and that is how the sea became salt. [[prose-edda/skaldskaparmal/52/8]]
   source: Gróttasöngr; Skáldskaparmál
 

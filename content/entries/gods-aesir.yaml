@@ -304,7 +304,7 @@
   textLinks:
     - { name: Höðr, except: [prose-edda/hattatal, prose-edda/skaldskaparmal/70/4] }
   body: |
-    Höðr is strong and blind, and the gods could wish that he never had to be named. [[prose-edda/gylfaginning/28/1]] He was standing outside the ring while the others threw things at Baldr for sport, until Loki handed him the mistletoe and told him where to aim. [[prose-edda/gylfaginning/49/6]] [[prose-edda/gylfaginning/49/7]] The Eddic poems mention neither his blindness nor the trick at the game. They say that he made the shot, and that Váli was born to kill him for it. [[poetic-edda/voluspa/32]] [[poetic-edda/baldrs-draumar/11]] After Ragnarök he and his victim will share their father’s old ground. [[poetic-edda/voluspa/62]]
+    Höðr is strong and blind, and the gods could wish that he never had to be named. [[prose-edda/gylfaginning/28/1]] He was standing at the edge of the ring while the others threw things at Baldr for sport, until Loki handed him the mistletoe and told him where to aim. [[prose-edda/gylfaginning/49/6]] [[prose-edda/gylfaginning/49/7]] The Eddic poems mention neither his blindness nor the trick at the game. They say that he made the shot, and that Váli was born to kill him for it. [[poetic-edda/voluspa/32]] [[poetic-edda/baldrs-draumar/11]] After Ragnarök he and his victim will share their father’s old ground. [[poetic-edda/voluspa/62]]
     In Saxo’s Gesta Danorum, book 3, he is Hotherus, a mortal warrior who can see perfectly well.
   source: Gylfaginning; Völuspá; Baldrs draumar; Saxo, Gesta Danorum 3
 

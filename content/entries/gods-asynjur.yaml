@@ -27,7 +27,7 @@
     Frigg is the wife of Óðinn and the highest of the goddesses, with a splendid home at Fensalir. [[prose-edda/gylfaginning/35/2]] She knows all fates, though she does not tell them. [[poetic-edda/lokasenna/29]] Others carry out her wishes: Fulla shares her secrets, Gná rides on her errands and Hlín guards the people she wants to save. [[prose-edda/gylfaginning/35/2]] [[prose-edda/gylfaginning/35/6]] [[prose-edda/gylfaginning/35/7]] Friday is named after her English counterpart, Frige.
     ## A match for Óðinn
     He asks her advice before visiting the giant Vafþrúðnir. She would rather keep him at home, but sends him off with a blessing. [[poetic-edda/vafthrudnismal/1]] [[poetic-edda/vafthrudnismal/2]] [[poetic-edda/vafthrudnismal/4]] She can also outwit him. When he boasted that his foster-son had done better than hers, she called his favourite a torturer of guests and made a bet on it. Then she sent the man a warning against a visiting sorcerer, and Óðinn spent eight nights between two fires. [[poetic-edda/grimnismal/0/4]] [[poetic-edda/grimnismal/0/5]] [[poetic-edda/grimnismal/0/6]] Loki’s charge against her is that she slept with her husband’s two brothers. [[poetic-edda/lokasenna/26]]
-    People turned to her over children. She hears the prayer of a childless king and queen in Völsunga saga, and a woman just delivered of twins blesses her helper in the names of Frigg and Freyja. [[volsunga-saga/volsunga-saga/2/3]] [[poetic-edda/oddrunargratr/9]] The two goddesses are easily confused, and each owns a falcon shape, but the Eddas treat them as separate. [[prose-edda/skaldskaparmal/27/1]] [[prose-edda/skaldskaparmal/3/1]]
+    People turned to her over children. She hears the prayer of a childless king and queen in Völsunga saga, and a woman just delivered of twins blesses her helper in the names of Frigg and Freyja. [[volsunga-saga/volsunga-saga/2/3]] [[poetic-edda/oddrunargratr/8]] [[poetic-edda/oddrunargratr/9]] The two goddesses are easily confused, and each owns a falcon shape, but the Eddas treat them as separate. [[prose-edda/skaldskaparmal/27/1]] [[prose-edda/skaldskaparmal/3/1]]
     ## Two griefs
     When Baldr dreamed of danger, she took oaths from all kinds of things not to hurt him. [[prose-edda/gylfaginning/49/2]] She thought the mistletoe too young to ask, and she told this to a woman who came calling, who was Loki in disguise. [[prose-edda/gylfaginning/49/4]] [[prose-edda/gylfaginning/49/5]] After the killing, it was she who spoke up among the stunned gods, promising all her love to whoever would ride to Hel. [[prose-edda/gylfaginning/49/9]] Völuspá says simply that she wept in Fensalir. [[poetic-edda/voluspa/33]] A second grief awaits her, when Óðinn goes to fight the wolf. [[poetic-edda/voluspa/53]]
   source: Gylfaginning; Völuspá; Grímnismál; Vafþrúðnismál; Lokasenna; Völsunga saga
@@ -219,7 +219,7 @@
   hall: Sökkvabekkr
   linkedIds: [odin, frigg]
   textLinks:
-    - { name: Sága }
+    - { name: Sága, except: [poetic-edda/helgakvida-hundingsbana-1] }
   body: |
     Cool waves resound over Sökkvabekkr, where Sága and Óðinn drink gladly from golden cups every day. [[poetic-edda/grimnismal/7]] Snorri ranks her second among the goddesses, but adds only that her home is a great place. [[prose-edda/gylfaginning/35/2]] Her name may mean “one who sees”, and some scholars take her for Frigg under another name. The idea that she is a goddess of history or storytelling is modern.
   source: Grímnismál; Gylfaginning

@@ -322,8 +322,8 @@
   textLinks:
     - { name: Váli, only: [prose-edda/gylfaginning/50, poetic-edda/lokasenna/65/1] }
   body: |
-    When the gods had caught Loki, they seized two of his sons and changed one, Váli, into a wolf, who ripped his brother Narfi to pieces. [[prose-edda/gylfaginning/50/8]] Nothing is said of him afterwards. A half-stanza found in one manuscript of Völuspá connects a Váli with fetters of gut, without saying whose son he is. [[poetic-edda/voluspa/34]] Some scholars think that it means Óðinn’s son, the avenger of Baldr, and that this second Váli arose from a misreading.
-  source: Gylfaginning; Völuspá
+    When the gods had caught Loki, they seized two of his sons and changed one, Váli, into a wolf, who ripped his brother Narfi to pieces. [[prose-edda/gylfaginning/50/8]] Nothing is said of him afterwards. In this app’s text of Lokasenna the guts that bind Loki are Váli’s, but that is an editor’s change: the manuscript has Nari. [[poetic-edda/lokasenna/65/1]] A half-stanza found in one manuscript of Völuspá connects a Váli with fetters of gut, without saying whose son he is. [[poetic-edda/voluspa/34]] Some scholars think that it means Óðinn’s son, the avenger of Baldr, and that this second Váli arose from a misreading.
+  source: Gylfaginning; Völuspá; Lokasenna
 
 - id: thorgerdr-holgabrudr
   type: god
