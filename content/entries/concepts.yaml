@@ -384,7 +384,7 @@
   linkedIds: [kennings, bragi, mead-of-poetry, eddas, sagas]
   body: |
     Eddic poems are anonymous, but the skalds are not: we know their names, their patrons and their quarrels. The earliest whose verse survives is Bragi the Old, usually placed in the ninth century. From the late tenth century most were Icelanders, serving the kings and earls of the North.
-    Their favourite form was dróttkvætt, “court metre”, with eight lines, usually of six syllables, bound by alliteration and by rhymes inside the line. [[prose-edda/hattatal/1/4]] [[prose-edda/hattatal/1/7]] They called their craft Óðinn’s gift and the drink of the Æsir. [[prose-edda/skaldskaparmal/6/7]]
+    Their favourite form was dróttkvætt, “court metre”, with eight lines, usually of six syllables, bound by alliteration and by rhymes inside the line. [[prose-edda/hattatal/1/1]] [[prose-edda/hattatal/1/7]] They called their craft Óðinn’s gift and the drink of the Æsir. [[prose-edda/skaldskaparmal/6/7]]
     A poem could be worth a life. In Egils saga, Egill composes one overnight in praise of his enemy Eiríkr Bloodaxe, at York, and is allowed to keep his head. Snorri, in the prologue to Heimskringla, trusts such verse as history, since to credit a man to his face with deeds that everyone knew to be false would be mockery, not praise.
   source: Háttatal; Skáldskaparmál; Egils saga; prologue to Heimskringla
 
@@ -547,7 +547,7 @@
   summary: The priests, judges and teachers of Gaul, Britain and Ireland
   linkedIds: [modern-druidry, ogham, deirdre, taranis]
   body: |
-    The druids left no writings, so we see them through conquerors and later Christians. Caesar (Gallic War 6.13–16) says that in Gaul they oversaw sacrifices, judged disputes and were excused from war and taxes. Pupils spent up to twenty years learning verses by heart, and were taught that the soul passes into another body. He also accuses them of burning people in wicker figures, a charge that suited an invader.
+    The druids left no writings, so we see them through conquerors and later Christians. Caesar (Gallic War 6.13–16) says that in Gaul they oversaw sacrifices, judged disputes and were excused from war and taxes. Pupils spent up to twenty years learning verses by heart, and were taught that the soul passes into another body. He adds that they officiated at human sacrifices and that some Gauls burned people in wicker figures, charges that suited an invader.
     Pliny (Natural History 16.95) is the only source for the white-robed priest who cuts mistletoe from an oak with a golden sickle. Tacitus (Annals 14.30) describes druids calling down curses on the shore of Anglesey as the Romans attacked, in about AD 60.
     In medieval Irish tales they are prophets and magicians at the courts of kings, like Cathbad, who foretells the ruin that Deirdre will bring (The Exile of the Sons of Uisliu). They did not build Stonehenge, which is some two thousand years older than the first mention of them.
   source: Caesar, Gallic War 6.13–16; Pliny, Natural History 16.95; Tacitus, Annals 14.30; Longes mac nUislenn
@@ -572,7 +572,7 @@
     There is no creed and no central authority. Some Heathens meet the gods as real persons, and others as powers of nature or as poetry. Most also honour their dead and the spirits of the land where they live. The Eddas are read as sources, not as commandments, and people differ over how closely to follow history and how freely to invent.
     The main rites are the blót, an offering, and the sumbel, a round of toasts. Daily practice may be no more than a shelf, a cup and a few words of thanks. For ethics, many turn to Hávamál, with its care for the guest [[poetic-edda/havamal/135]] and its belief that people are each other’s joy. [[poetic-edda/havamal/47]]
     ## Who it is for
-    A minority, usually called folkish, would restrict the religion by ancestry, and some such groups are openly racist. That idea descends from nineteenth-century nationalism, not from the old sources, whose gods are themselves of mixed descent: Óðinn’s mother is a giant’s daughter. [[prose-edda/gylfaginning/6/3]] In 2016 many Heathen organisations signed Declaration 127 against discrimination by race, sexuality or gender identity. It is named after the stanza of Hávamál that tells you to treat any wrong that you see as your own concern. [[poetic-edda/havamal/127]] Inclusive groups welcome anyone, and say so plainly.
+    A minority, usually called folkish, would restrict the religion by ancestry, and some such groups are openly racist. That idea descends from nineteenth-century nationalism, not from the old sources, whose gods are themselves of mixed descent: Óðinn’s mother is a giant’s daughter. [[prose-edda/gylfaginning/6/3]] In 2016 many Heathen organisations signed Declaration 127, disowning one such group for discriminating by ethnicity, sexuality and gender identity. It is named after the stanza of Hávamál that tells you to treat any wrong that you see as your own concern. [[poetic-edda/havamal/127]] Inclusive groups welcome anyone, and say so plainly.
   source: Ásatrúarfélagið; Declaration 127; Hávamál; Gylfaginning 6
 
 - id: wicca
@@ -633,6 +633,6 @@
   summary: How racists borrowed a few runes, and why context matters
   linkedIds: [runes, heathenry]
   body: |
-    In the early twentieth century, German and Austrian nationalists invented racial meanings for the runes. The Nazis took some as badges, above all the doubled s-rune of the SS, and neo-Nazis still use versions of Sowilo, Othala, Tiwaz and Algiz. In Germany, section 86a of the Criminal Code bans displaying the insignia of such organisations.
+    In the early twentieth century, German and Austrian nationalists invented racial meanings for the runes. The Nazis took some as badges, above all the doubled s-rune of the SS, and neo-Nazis still use versions of Sowilo, Othala, Tiwaz and Algiz. In Germany, section 86a of the Criminal Code forbids public use of the insignia of Nazi and other banned organisations.
     Those meanings have no basis in the inscriptions or the rune poems. Most people who wear or study runes intend nothing of the kind, and the Anti-Defamation League’s database of hate symbols advises judging them in context. If you design with runes, avoid the doubled s-rune and the Othala with added feet.
   source: Anti-Defamation League, Hate on Display; German Criminal Code, section 86a

@@ -373,7 +373,7 @@
   summary: A midwinter litany for those who raised us, by birth or by choice
   linkedIds: [yule, matronae, disir]
   body: |
-    Bede names a midwinter “night of the mothers” but does not say how it was kept. This modern litany honours forebears of every kind: kin, fosterers, teachers and friends. One voice reads and the rest answer. You need not invite anyone who did you harm.
+    Bede names a midwinter “night of the mothers” and mentions all-night ceremonies, but does not describe them. This modern litany honours forebears of every kind: kin, fosterers, teachers and friends. One voice reads and the rest answer. You need not invite anyone who did you harm.
   steps:
     - text: |
         You who got up first and broke the ice on the bucket:
@@ -473,7 +473,7 @@
   summary: A counting-down charm that breaks a worry into pieces, as Woden broke the adder
   linkedIds: [woden, galdr]
   body: |
-    In the Nine Herbs Charm, Woden strikes an adder into nine pieces. [[charms/nine-herbs-charm/1/9]] Other Old English charms count an affliction down from nine to none. This new one borrows both ideas, for a thought that keeps circling. Speak more quietly with each line.
+    In the Nine Herbs Charm, Woden strikes an adder into nine pieces. [[charms/nine-herbs-charm/1/9]] Another Old English charm counts an affliction down from nine to none. This new one borrows both ideas, for a thought that keeps circling. Speak more quietly with each line.
   steps:
     - text: |
         A worry came crawling. It coiled on my pillow.
@@ -608,7 +608,7 @@
   summary: A bedtime song of the white horse and the three birds
   linkedIds: [rhiannon, birds-of-rhiannon]
   body: |
-    In the Mabinogi no rider can overtake Rhiannon’s slow-pacing horse, but she stops as soon as she is asked. Her birds can sing the living to sleep. Say or sing this to a child, or to yourself, to any tune that rocks.
+    In the Mabinogi no rider can overtake Rhiannon’s slow-pacing horse, but she stops as soon as she is asked. In Culhwch and Olwen her birds sing the living to sleep. Say or sing this to a child, or to yourself, to any tune that rocks.
   steps:
     - text: |
         Slow goes the white horse, slow on the hill,
