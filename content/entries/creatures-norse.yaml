@@ -699,7 +699,7 @@
   textLinks:
     - { name: Gullinkambi }
   body: |
-    Three cocks crow as Ragnarök approaches. The bright red Fjalarr is heard in the gallows wood, above a giantess’s herdsman. [[poetic-edda/voluspa/42]] A soot-red bird with no name answers from the halls of Hel. Above the Æsir crows Gullinkambi, “golden comb”, who wakes the warriors in Óðinn’s house. [[poetic-edda/voluspa/43]]
+    Three cocks crow as Ragnarök approaches. The bright red Fjalarr is heard in the gallows wood, above a giantess’s herdsman. [[poetic-edda/voluspa/42]] A soot-red bird with no name calls in the halls of Hel. Above the Æsir crows Gullinkambi, “golden comb”, who wakes the warriors in Óðinn’s house. [[poetic-edda/voluspa/43]]
     The dead Helgi must be back across the sky before Salgofnir wakes the same company, and that may be another name for this bird. [[poetic-edda/helgakvida-hundingsbana-2/48]]
   source: Völuspá; Helgakviða Hundingsbana II
 
@@ -1144,7 +1144,7 @@
   body: |
     While Ymir slept and sweated, a man and a woman grew under his left arm, and one of his legs fathered a son with the other. From these came the hrímþursar, the frost giants, all of them evil according to Snorri. [[prose-edda/gylfaginning/5/9]] Drowned in their forefather’s blood, they began again from Bergelmir. [[prose-edda/gylfaginning/7/2]]
     They live under one root of Yggdrasil. [[poetic-edda/grimnismal/31]] The gods valued Mjölnir above all as a defence against them, yet a great company of them attended Baldr’s funeral. [[prose-edda/skaldskaparmal/43/9]] [[prose-edda/gylfaginning/49/13]] At the end they will all follow Hrymr to battle. [[prose-edda/gylfaginning/51/8]] The sources do not sharply divide them from other giants, or give them powers over ice.
-  source: Gylfaginning; Grímnismál; Hávamál
+  source: Gylfaginning; Grímnismál; Skáldskaparmál
 
 - id: trolls
   type: creature
@@ -1243,7 +1243,7 @@
     Other Norns come to every child that is born. [[prose-edda/gylfaginning/15/9]] They have no family in common, says Fáfnir: some are kin to the Æsir, some to the elves, and some are daughters of the dwarf Dvalinn. [[poetic-edda/fafnismal/13]] Gylfi objects that they share out fortune most unevenly. He is told that good Norns of good family shape a good life, and that misfortune comes from evil ones. [[prose-edda/gylfaginning/15/11]]
     One poem shows them at work. On the night of Helgi’s birth they come to the homestead, twist the strands of fate and fasten golden cords under the middle of the sky, hiding the ends in east and west to mark out his lands. [[poetic-edda/helgakvida-hundingsbana-1/2]] [[poetic-edda/helgakvida-hundingsbana-1/3]] [[poetic-edda/helgakvida-hundingsbana-1/4]] The familiar trio who spin, measure and cut a thread are the Greek Fates. The Eddas describe no such division of labour.
     ## No appeal
-    People in the poems mostly speak of the Norns to blame them. Andvari says that a wretched Norn condemned him to wade in water. [[poetic-edda/reginsmal/2]] Guðrún walks into the sea in anger at them, and is not allowed to drown. [[poetic-edda/gudrunarhvot/13]] Her son Hamðir, dying on a heap of his enemies, states the rule: no man lives out the evening after the Norns have given their verdict. [[poetic-edda/hamdismal/30]]
+    People in the poems mostly speak of the Norns to blame them. Andvari says that a wretched Norn condemned him to wade in water. [[poetic-edda/reginsmal/2]] Guðrún walks into the sea in anger at them, and is not allowed to drown. [[poetic-edda/gudrunarhvot/13]] Her son Sörli, about to die on a heap of his enemies, states the rule: no man lives out the evening after the Norns have given their verdict. [[poetic-edda/hamdismal/29]] [[poetic-edda/hamdismal/30]]
   source: Völuspá; Gylfaginning; Fáfnismál; Helgakviða Hundingsbana I
 
 - id: einherjar
@@ -1336,7 +1336,7 @@
   linkedIds: [odin, hrolfr-kraki, hyrrokkin, einherjar]
   body: |
     Ynglinga saga says that Óðinn’s men went without mail, mad as dogs or wolves, bit their shields and were as strong as bears or bulls, and that neither fire nor iron harmed them. The word berserkr means either “bear-shirt” or “bare of shirt”.
-    In legend they are a king’s picked champions, like the twelve who serve Hrólfr kraki. [[prose-edda/skaldskaparmal/54/2]] The sons of Arngrímr sweep over land and sea like a flame. [[poetic-edda/hyndluljod/24]] At Baldr’s funeral it takes four to hold a giantess’s wolf. [[prose-edda/gylfaginning/49/10]] No medieval source says that they used mushrooms or any other drug.
+    In legend they are a king’s picked champions, like the twelve who serve Hrólfr kraki. [[prose-edda/skaldskaparmal/54/2]] The sons of Arngrímr sweep over land and sea like a flame. [[poetic-edda/hyndluljod/24]] At Baldr’s funeral four of them cannot hold a giantess’s wolf without throwing it to the ground. [[prose-edda/gylfaginning/49/10]] No medieval source says that they used mushrooms or any other drug.
   source: Ynglinga saga; Gylfaginning; Skáldskaparmál; Hyndluljóð
 
 - id: sons-of-muspell

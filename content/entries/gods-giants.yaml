@@ -416,7 +416,7 @@
   title: Laufey
   altNames: [Nál]
   emblem: linden-leaf
-  summary: Loki’s mother, after whom he is named
+  summary: The mother of Loki, who is known as her son and seldom as his father’s
   role: Mother of Loki
   kin:
     - { relation: Mate, name: Fárbauti, entryId: farbauti }
@@ -426,7 +426,7 @@
     - { name: Laufey }
     - { name: Nál }
   body: |
-    Laufey, also called Nál, is the mother of Loki, whose brothers are Býleistr and Helblindi. [[prose-edda/gylfaginning/33/1]] Most Norse names point to the father, but Loki is regularly “Laufey’s son”, even in his own mouth. [[poetic-edda/thrymskvida/18]] [[poetic-edda/lokasenna/52]] No source explains why. She is usually listed among the giants because of Fárbauti, yet the Eddas never say what kind of being she is, and some scholars think that she was a goddess.
+    Laufey, also called Nál, is the mother of Loki, whose brothers are Býleistr and Helblindi. [[prose-edda/gylfaginning/33/1]] Most Norse names point to the father, but Loki is regularly “Laufey’s son”, even in his own mouth. [[poetic-edda/thrymskvida/18]] [[poetic-edda/lokasenna/52]] No source explains why. She is usually listed among the giants because of Fárbauti, yet no myth says what kind of being she is, and some scholars think that she was a goddess.
   source: Gylfaginning; Þrymskviða; Lokasenna
 
 - id: baugi
@@ -793,7 +793,7 @@
   textLinks:
     - { name: Hrímgerðr }
   body: |
-    After Helgi Hjörvarðsson killed her father, the giant Hati, Hrímgerðr hailed his ships by night. [[poetic-edda/helgakvida-hjorvardssonar/11/2]] She swapped obscenities with the watchman, boasted of men she had drowned, and asked for one night beside Helgi as compensation. [[poetic-edda/helgakvida-hjorvardssonar/19]] [[poetic-edda/helgakvida-hjorvardssonar/20]] [[poetic-edda/helgakvida-hjorvardssonar/24]] Only a girl riding at the head of three times nine others, she complained, had stopped her killing the crew. [[poetic-edda/helgakvida-hjorvardssonar/26]] [[poetic-edda/helgakvida-hjorvardssonar/28]]
+    After Helgi Hjörvarðsson killed her father, the giant Hati, Hrímgerðr hailed his ships by night. [[poetic-edda/helgakvida-hjorvardssonar/11/2]] She swapped obscenities with the watchman, boasted of men she had drowned, and asked for one night beside Helgi as compensation. [[poetic-edda/helgakvida-hjorvardssonar/19]] [[poetic-edda/helgakvida-hjorvardssonar/20]] [[poetic-edda/helgakvida-hjorvardssonar/24]] Only the foremost of three times nine riding girls, she complained, had stopped her killing the crew. [[poetic-edda/helgakvida-hjorvardssonar/26]] [[poetic-edda/helgakvida-hjorvardssonar/28]]
     The men were keeping her talking. Day came, and she was left standing in the shape of a stone, a laughable harbour mark. [[poetic-edda/helgakvida-hjorvardssonar/30]]
   source: Helgakviða Hjörvarðssonar
 

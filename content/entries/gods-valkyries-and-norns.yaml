@@ -415,7 +415,7 @@
   textLinks:
     - { name: Róta }
   body: |
-    Róta is missing from the Poetic Edda’s lists of Valkyries, yet Snorri singles her out. With Guðr and the Norn Skuld, she always rides to choose the slain and decide the killings. [[prose-edda/gylfaginning/36/3]] He did not invent her, for he also quotes the earlier poet Hallfreðr, who calls mail coats “spear-Róta’s garments, sewn with iron”. [[prose-edda/skaldskaparmal/61/29]]
+    Róta is missing from the Poetic Edda’s lists of Valkyries, yet Snorri singles her out. With Guðr and the Norn Skuld, she always rides to choose the slain and decide the killings. [[prose-edda/gylfaginning/36/3]] He probably did not invent her, for he also quotes the earlier poet Hallfreðr, who on one reading calls mail coats “spear-Róta’s garments, sewn with iron”. [[prose-edda/skaldskaparmal/61/29]]
   source: Gylfaginning; Skáldskaparmál
 
 - id: olrun
