@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE } from '../constants/theme.js';
-import { TEXT_PRESETS } from '../constants/typography.js';
+import { MAX_FONT_SCALES, TEXT_PRESETS } from '../constants/typography.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** color is a theme token. isCompact limits font scaling, for a label inside a fixed-size control. */
@@ -16,7 +16,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALES[preset]}
       style={[TEXT_PRESETS[preset], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -14,7 +14,7 @@ export function DetailHeading({ artwork, overline, title, subtitle, children }) 
           {overline}
         </AppText>
       ) : null}
-      <AppText isCompact role="heading" preset="title" align="center">
+      <AppText role="heading" preset="title" align="center">
         {title}
       </AppText>
       {subtitle ? (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
+import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from '../constants/theme.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppTextInput } from './AppTextInput.js';
 import { Icon } from './Icon.js';
@@ -20,6 +20,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

@@ -31,6 +31,7 @@ export function SwitchRow({ label, description, value, isDisabled, onChange }) {
           value={value}
           trackColor={{ false: colors.textSecondary, true: colors.accent }}
           thumbColor={colors.switchThumb}
+          activeThumbColor={colors.switchThumb}
         />
       </View>
     </Touchable>

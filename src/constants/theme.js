@@ -62,5 +62,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
-// Labels inside fixed-size controls stop growing here; all other text follows the system font scale.
+// Labels inside fixed-size controls stop growing at this system font scale.
 export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -33,5 +33,8 @@ export const TEXT_PRESETS = {
   smallCaps: { fontFamily: FONTS.smallCaps, fontSize: 15, lineHeight: 18 },
 };
 
+// Headings start large, so they grow less with the system font scale, as the platforms' own do.
+export const MAX_FONT_SCALES = { title: 1.3, heading: 1.5, cardTitle: 1.5, overline: 1.6 };
+
 export const READING_FONT_SIZES = [16, 17, 19, 21, 24, 28];
 export const READING_LINE_HEIGHT_RATIO = 29 / 19;

@@ -18,25 +18,31 @@ export function TodayHeader({ localDate, traditionalDate }) {
   ];
   return (
     <View style={styles.header}>
-      <View style={styles.text}>
-        <AppText isCompact preset="overline" color="accent">
-          {dateLabels.filter(Boolean).join(' · ')}
-        </AppText>
-        <AppText isCompact role="heading" preset="title">
-          {weekday.name}
-        </AppText>
-        <AppText
-          isCompact
-          preset="subtitle"
-          color="textSecondary"
-        >{`${weekday.meaning} · ${getMoonPhase(localDate).name}`}</AppText>
+      <View style={styles.titleRow}>
+        <View style={styles.text}>
+          <AppText isCompact preset="overline" color="accent">
+            {dateLabels.filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText role="heading" preset="title">
+            {weekday.name}
+          </AppText>
+        </View>
+        <IconButton
+          label="Search"
+          icon="search"
+          onPress={() => navigation.navigate(ROUTES.search)}
+        />
+        <IconButton
+          label="Settings"
+          icon="settings-outline"
+          onPress={() => navigation.navigate(ROUTES.settings)}
+        />
       </View>
-      <IconButton label="Search" icon="search" onPress={() => navigation.navigate(ROUTES.search)} />
-      <IconButton
-        label="Settings"
-        icon="settings-outline"
-        onPress={() => navigation.navigate(ROUTES.settings)}
-      />
+      <AppText
+        isCompact
+        preset="subtitle"
+        color="textSecondary"
+      >{`${weekday.meaning} · ${getMoonPhase(localDate).name}`}</AppText>
     </View>
   );
 }
@@ -45,8 +51,6 @@ const styles = StyleSheet.create({
   header: {
     position: 'absolute',
     zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.screen,
     paddingRight: SPACING.small,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
   text: { flex: 1, paddingTop: SPACING.tiny },
 });

@@ -17,7 +17,7 @@ import { ToolTiles } from './ToolTiles.js';
 
 const SCENE_HEIGHT_RATIO = 0.42;
 // The header needs this much scene to stay clear of the stone.
-const MIN_SCENE_HEIGHT = 300;
+const MIN_SCENE_HEIGHT = 320;
 
 export function TodayScreen({ navigation }) {
   const { colors, isDark } = useTheme();

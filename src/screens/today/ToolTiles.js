@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
+import { Vegvisir } from '../../components/artwork/Vegvisir.js';
 import { Card } from '../../components/Card.js';
 import { EMBLEMS } from '../../constants/emblems.js';
 import { ROUTES } from '../../constants/routes.js';
@@ -17,7 +18,7 @@ const TOOLS = [
   {
     label: 'Wayfinder',
     routeName: ROUTES.wayfinder,
-    artwork: <Emblem name={EMBLEMS.compass} size={36} />,
+    artwork: <Vegvisir size={36} />,
   },
   { label: 'Quiz', routeName: ROUTES.quiz, artwork: <Emblem name={EMBLEMS.quiz} size={36} /> },
 ];

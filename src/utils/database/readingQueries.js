@@ -35,13 +35,13 @@ export async function getWorkWithProgress(runtime, workId) {
   return work && { ...work, chapters: work.chapters.map(markRead), lastReadPassage };
 }
 
-/** Lists each top-level work with its readCount and chapterCount. */
+/** Lists each top-level work with its readCount and chapterCount, the longest first. */
 export async function listWorkProgress({ contentDatabase, userDatabase }) {
   const [works, readChapterIds] = await Promise.all([
     listWorks(contentDatabase),
     listReadChapterIds(userDatabase),
   ]);
-  return Promise.all(
+  const workProgress = await Promise.all(
     works
       .filter((work) => !work.collectionId)
       .map(async (work) => {
@@ -50,4 +50,5 @@ export async function listWorkProgress({ contentDatabase, userDatabase }) {
         return { ...work, readCount, chapterCount: chapters.length };
       }),
   );
+  return workProgress.sort((first, second) => second.chapterCount - first.chapterCount);
 }
