@@ -1,0 +1,16 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { keepAwake } from '../../../src/utils/device/keepAwake.js';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+test('deactivates the tag that it activated', async () => {
+  await keepAwake.activate();
+  await keepAwake.deactivate();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith(expect.any(String));
+  expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
+});
