@@ -4,8 +4,11 @@ import { listDetails } from '../../src/utils/database/queryDetails.js';
 import { getContentDatabase } from './databases.js';
 import { pressButton, pressControl } from './renderApp.js';
 
-export function listQuizQuestions() {
-  return listDetails(getContentDatabase(), 'SELECT details FROM quiz_question');
+let questionsPromise;
+
+function listQuizQuestions() {
+  questionsPromise ??= listDetails(getContentDatabase(), 'SELECT details FROM quiz_question');
+  return questionsPromise;
 }
 
 export async function startQuiz(topicLabel) {

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText.js';
@@ -12,16 +12,22 @@ import { useServices } from '../../utils/hooks/useRuntime.js';
 import { AnswerOption } from './AnswerOption.js';
 import { ExplanationCard } from './ExplanationCard.js';
 
+// In a shorter window, a full-size badge would push the last option out of view.
+const MIN_ROOMY_HEIGHT = 700;
+
 /** A glyph is not announced: it illustrates the question, and its name could be the answer. */
 function QuestionBadge({ topic, glyph }) {
+  const isRoomy = useWindowDimensions().height >= MIN_ROOMY_HEIGHT;
   const { emblem, color } = QUIZ_TOPIC_DETAILS[topic];
+  if (!glyph) {
+    return isRoomy && <EmblemBadge name={emblem} color={color} size={72} />;
+  }
+  const size = isRoomy ? 104 : 60;
   return (
-    <EmblemBadge name={emblem} color={color} size={glyph ? 104 : 72}>
-      {glyph && (
-        <RuneText size={64} allowFontScaling={false}>
-          {glyph}
-        </RuneText>
-      )}
+    <EmblemBadge size={size}>
+      <RuneText size={size * 0.6} allowFontScaling={false}>
+        {glyph}
+      </RuneText>
     </EmblemBadge>
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { listQuizResults } from '../../../src/utils/database/quizRepository.js';
 import { getTotalXp } from '../../../src/utils/database/xpRepository.js';
@@ -54,6 +55,15 @@ test('continues the quiz when leaving is cancelled', async () => {
   await pressButton('Keep playing');
 
   expect(screen.getByText('Correct')).toBeOnTheScreen();
+});
+
+test('asks before the hardware back button leaves the quiz', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderQuiz();
+
+  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener()));
+
+  expect(screen.getByRole('heading', { name: 'Leave the quiz?' })).toBeOnTheScreen();
 });
 
 test('discards the attempt when leaving is confirmed', async () => {

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText.js';
@@ -36,6 +37,12 @@ export function MeditationPlayer({ entry }) {
   const [state, dispatch] = useMeditation(entry.steps);
   const readingStyle = useReadingStyle();
   const haloSize = Math.min(Math.max((useWindowDimensions().height - 380) * 0.6, 110), 380);
+  const scrollViewRef = useRef(null);
+
+  // With large text, the previous step may have been scrolled to its end.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [state.stepIndex]);
 
   if (state.status === 'finished') {
     return <MeditationEnd entry={entry} />;
@@ -43,7 +50,7 @@ export function MeditationPlayer({ entry }) {
   const { heading, text } = entry.steps[state.stepIndex];
   return (
     <>
-      <ScreenScrollView isTab contentStyle={styles.content}>
+      <ScreenScrollView isTab ref={scrollViewRef} contentStyle={styles.content}>
         <BreathingHalo size={haloSize} isMoving={state.status === 'playing'}>
           <EntryMedallion entry={entry} size={haloSize * 0.62} />
         </BreathingHalo>

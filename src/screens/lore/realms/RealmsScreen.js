@@ -19,6 +19,7 @@ function RealmMap({ page }) {
     <ScreenScrollView contentStyle={styles.content}>
       <View style={styles.map}>
         <Yggdrasil paths={page.paths} />
+        <ProvenanceLabel provenance={page.provenance} style={styles.provenance} />
         {page.realms.map((realm) => (
           <RealmNode key={realm.id} realm={realm} />
         ))}
@@ -38,14 +39,11 @@ export function RealmsScreen() {
   const navigation = useNavigation();
   const query = useContentQuery(getPage, 'realms');
   const actions = (
-    <>
-      {query.data && <ProvenanceLabel provenance={query.data.provenance} />}
-      <IconButton
-        label="All realms and places"
-        icon="list"
-        onPress={() => navigation.navigate(ROUTES.entryList, { section: 'realms' })}
-      />
-    </>
+    <IconButton
+      label="All realms and places"
+      icon="list"
+      onPress={() => navigation.navigate(ROUTES.entryList, { section: 'realms' })}
+    />
   );
   return (
     <Screen title="Nine Realms" actions={actions}>
@@ -66,5 +64,6 @@ const styles = StyleSheet.create({
     maxWidth: 600,
     aspectRatio: YGGDRASIL_SIZE.width / YGGDRASIL_SIZE.height,
   },
+  provenance: { position: 'absolute', top: 0, left: SPACING.medium },
   caption: { marginHorizontal: SPACING.screen },
 });
