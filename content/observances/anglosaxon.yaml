@@ -65,7 +65,7 @@
 
 - id: aecerbot
   tradition: anglosaxon
-  provenance: modernDate
+  provenance: modern
   title: Charming of the Plough
   altNames: [Æcerbot, Aecerbot, Charming of the Plow]
   emblem: plow
@@ -73,7 +73,7 @@
   durationDays: 1
   summary: A blessing on tools and soil before sowing
   description: |
-    This modern feast draws on the Æcerbot, a remedy for poor or bewitched fields written down in the eleventh century. Four turfs are cut before dawn and carried to church to have masses sung over them. [[charms/aecerbot/1/4]] Incense, fennel, soap and salt are put into the beam of the plough, and seed is set on it. [[charms/aecerbot/1/11]] As the first furrow is cut, the earth is greeted as the mother of men. [[charms/aecerbot/1/17]]
+    This modern feast draws on the Æcerbot, a remedy for poor or bewitched fields written down in the eleventh century. Four turfs are cut before dawn and carried to church to have masses sung over them. [[charms/aecerbot/1/1]] [[charms/aecerbot/1/4]] Incense, fennel, soap and salt are put into the beam of the plough, and seed is set on it. [[charms/aecerbot/1/11]] As the first furrow is cut, the earth is greeted as the mother of men. [[charms/aecerbot/1/17]]
     The rite is Christian as it stands, although its call to “Erce, mother of earth” may be older. It was a cure for use when needed, and has no date. Modern Heathens chose early February.
   suggestion: Clean, oil and sharpen the tools that you work with, whether spade or keyboard. Lay them out, say what you hope to grow with them this year, and bury a piece of bread in the soil.
   linkedIds: [erce, galdr]
@@ -89,7 +89,7 @@
   durationDays: 1
   summary: The day when winter leaves, by the old reckoning
   description: |
-    Anglo-Saxon churchmen began spring on 7 February, so that the equinox would fall in the middle of the season. The Menologium, a Christian calendar poem probably of the late tenth century, has winter depart five nights after Candlemas. The scheme came from Latin learning; according to Bede, the heathen English had known only two seasons, summer and winter.
+    Anglo-Saxon churchmen began spring on 7 February, so that the equinox would fall in the middle of the season. The Menologium, a Christian calendar poem probably of the late tenth century, has winter depart five nights after Candlemas. The scheme came from Latin learning; according to Bede, the heathen English had divided the year chiefly into two seasons, summer and winter.
     The Old English name, lencten, is related to “long” and probably refers to the lengthening days. It became so closely tied to the fast before Easter that it survives as Lent, and English had to find another word for the season. No feast marked the day.
   suggestion: "Go looking for evidence that the old calendar is right: snowdrops, catkins, birdsong or light in the sky at teatime. Write down three signs, and the time at which it gets dark."
   source: Menologium; Bede, De temporum ratione 15 and 35

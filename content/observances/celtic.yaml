@@ -227,7 +227,7 @@
   summary: The spring equinox of the Druid revival
   description: |
     Alban Eilir is one of four names for the solstices and equinoxes that come from Iolo Morganwg, a Welsh stonemason, poet and gifted forger who lived from 1747 to 1826. He presented them as the lore of the ancient bards, and they were printed from his papers in Barddas in 1862. No medieval source has them.
-    Barddas renders this one as the point of regeneration, and even makes it the beginning of the year. Modern Druids often call it the Light of the Earth, and mark it with ceremonies of balance and sowing. The Druid Order has long held a public one on Tower Hill in London.
+    One passage of Barddas even makes this one the beginning of the year. Modern Druids often call it the Light of the Earth, and mark it with ceremonies of balance and sowing. The Druid Order has long held a public one on Tower Hill in London.
   suggestion: Sow a few seeds in a pot, and give each a purpose of your own to grow alongside it. Stand outside at dawn or dusk and consider what in your life needs bringing into balance.
   linkedIds: [modern-druidry, wheel-of-the-year]
   source: Iolo Morganwg, Barddas (1862); modern Druid practice
@@ -262,7 +262,7 @@
   feastGroup: autumn-equinox
   summary: The autumn equinox of the Druid revival
   description: |
-    In the bardic system that Iolo Morganwg invented around 1800, the autumn equinox is Alban Elfed, which his Barddas explains as the point of reaping time. He held that bards should meet at the four stations of the sun, in the open air and in full daylight. There is no evidence that the ancient Celts kept an equinox feast.
+    In the bardic system that Iolo Morganwg invented around 1800, the autumn equinox is Alban Elfed. He held that bards should meet at the four stations of the sun, in the open air and in full daylight. There is no evidence that the ancient Celts kept an equinox feast.
     Modern Druids, who often call it the Light of the Water, treat it as a thanksgiving for the harvest and a turning towards the dark half of the year. They associate it with the west and with evening. A public ceremony is held on Primrose Hill in London.
   suggestion: Walk to a river, lake or shore at sunset. Go over what the year has brought you so far, give thanks for it, and gather an acorn or some other seed to plant.
   linkedIds: [modern-druidry, wheel-of-the-year]
@@ -280,7 +280,7 @@
   feastGroup: midwinter
   summary: The winter solstice of the Druid revival
   description: |
-    The name comes from the writings of Iolo Morganwg, around 1800, where it is explained as the point of roughness. Later Druids have read it as the Light of Arthur, and picture the king reborn with the sun. Both ideas are modern.
+    The name comes from the writings of Iolo Morganwg, around 1800. Later Druids have read it as the Light of Arthur, and picture the king reborn with the sun. Both the name and that reading are modern.
     Ceremonies often use mistletoe, because Pliny describes druids in Gaul cutting it from an oak with a golden sickle, although he does not say that they did so at midwinter. People in Ireland certainly watched this solstice long before there were Celts: the passage tomb of Newgrange, built in about 3200 BC, is aligned so that the rising sun shines into its chamber.
   suggestion: Put out every light and sit for a few minutes in the full dark. Then kindle one flame and light the others from it. Next morning, find out how far the sunrise reaches into your home.
   linkedIds: [modern-druidry, druids, wheel-of-the-year]

@@ -44,7 +44,7 @@
   durationDays: 3
   summary: Three nights of Yule by the old moon reckoning
   description: |
-    Ynglinga saga says that a sacrifice was held at midwinter for the growth of the crops, and Hákonar saga góða that heathen Yule lasted three nights. The same saga describes how the farmers of Trøndelag feasted: they brought food and ale to the temple, boiled the meat of the sacrifices, and drank to Óðinn for victory and to Njörðr and Freyr for good harvests and peace. Both accounts were written some two centuries after the conversion.
+    Ynglinga saga says that a sacrifice was held at midwinter for the growth of the crops, and Hákonar saga góða that heathen Yule lasted three nights. The same saga describes the sacrificial feasts of the farmers of Trøndelag, without naming a season: they brought food and ale to the temple, boiled the meat of the sacrifices, and drank to Óðinn for victory and to Njörðr and Freyr for good harvests and peace. Both accounts were written some two centuries after the conversion.
     Neither mentions the moon. The Swedish scholar Andreas Nordberg argued in 2006, from later traditions of a “Yule moon”, that the feast fell at the full moon following the first new moon after the winter solstice. That puts it in January or very early February. It is a reconstruction, which a growing number of Heathens follow.
   suggestion: "Spread the feast over three evenings: one for your household, one for friends and one for remembering the dead. On the first, step outside to look at the full moon, and pour out a little of your drink for a good year."
   linkedIds: [yule, blot, odin, freyr, njordr]
@@ -173,7 +173,7 @@
   durationDays: 1
   summary: Icelandic midsummer and the month of haymaking
   description: |
-    In the Icelandic calendar midsummer is not the solstice. It is the middle of the summer half-year, a Sunday in late July, about a month after the longest day. The medieval law book Grágás counts three months and four nights to it from the first day of summer, and three more months from it to winter. The sagas use it as a date, but describe no feast.
+    In the Icelandic calendar midsummer is not the solstice. It is the middle of the summer half-year, a Sunday in late July, about a month after the longest day. The medieval law book Grágás counts three months and four nights to it from the first day of summer, and three more months from it to winter. The sagas use it as a date, but describe no midsummer feast in Iceland.
     It opens the month of Heyannir, “hay-work”. Hay was the crop on which Iceland lived, since it decided how many animals could be kept through the winter, and everyone who could hold a scythe or a rake was out in the fields.
   suggestion: Half the summer is gone, so look at what you meant to do with it. Pick the job that depends on good weather and do it now, or cut and dry some herbs for the winter.
   linkedIds: [viking-life]
@@ -255,7 +255,7 @@
   durationDays: 1
   summary: A private household sacrifice to the elves
   description: |
-    This rite is known from someone who was shut out of it. In about 1019 the Christian poet Sigvatr Þórðarson travelled from Norway into Sweden on the king’s business, and looked for a bed for the night. At one farm he was told that the place was holy. A woman drove him off like a wolf, saying that she feared Óðinn’s anger and that they were holding a sacrifice to the elves indoors.
+    This rite is known from someone who was shut out of it. In about 1019 the Christian poet Sigvatr Þórðarson travelled from Norway into Sweden on the king’s business, and looked for a bed for the night. At one farm he was told that the place was holy. At the next, a woman drove him off like a wolf, saying that she feared Óðinn’s anger and that they were holding a sacrifice to the elves indoors.
     His verses are rare first-hand evidence of heathen worship, but he never saw what went on. The journey is placed in late autumn; the exact day given here is a modern choice. Some scholars connect the elves with a farm’s dead ancestors.
   suggestion: Keep this evening for your own household. Shut the door, put the phones away, and set out a little food or drink for the spirits of the place and those who lived there before you.
   linkedIds: [elves, blot, landvaettir, skalds]

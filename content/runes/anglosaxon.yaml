@@ -103,7 +103,7 @@
   nameMeaning: Torch
   keywords: Torchlight, warmth, learning
   history: |
-    The English form of the k-rune has a full stave with a branch running down from it. It wrote both the hard sound and the new ch that had grown out of it. The poet Cynewulf used it as the first letter of the runic signatures that he wove into his verse. The word cēn is known only as the rune’s name, and its sense comes from the poem’s bright flame burning where princes rest. [[rune-poems/old-english-rune-poem/6]]
+    The English form of the k-rune has a full stave with a branch running down from it. It wrote both the hard sound and the new ch that had grown out of it. The poet Cynewulf used it for the first letter of his name in the runic signatures that he wove into his verse. The word cēn is known only as the rune’s name, and its sense comes from the poem’s bright flame burning where princes rest. [[rune-poems/old-english-rune-poem/6]]
   meaning: Modern readers see in it the light of the hall, and so study, craft and the kind of understanding that comes in safe and friendly surroundings.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/6
@@ -500,7 +500,7 @@
   nameMeaning: Bow (uncertain)
   keywords: Equipment, skill, readiness
   history: |
-    English developed a new vowel out of u, and carvers wrote it by putting a small stroke inside the u-rune. It is the second letter in Cynewulf’s signatures. The poem calls ȳr a piece of war gear, a joy to noblemen, which looks fine on a horse and is reliable on a journey. [[rune-poems/old-english-rune-poem/27]] A bow is the usual guess, from the Norse rune name; a saddle and an axe have also been proposed.
+    English developed a new vowel out of u, and carvers wrote it by putting a small stroke inside the u-rune. It is the second letter of Cynewulf’s name in his runic signatures. The poem calls ȳr a piece of war gear, a joy to noblemen, which looks fine on a horse and is reliable on a journey. [[rune-poems/old-english-rune-poem/27]] A bow is the usual guess, from the Norse rune name; a saddle and an axe have also been proposed.
   meaning: Modern readers generally accept the bow, and take the rune as practised skill and the value of good tools kept ready for use.
   poemPassageIds:
     - rune-poems/old-english-rune-poem/27

@@ -121,7 +121,7 @@
   nameMeaning: Sore, boil
   keywords: Sore, vulnerability, healing
   history: |
-    The small angle of the older futhark has here become a full stave with one branch. It wrote both k and g, so that King Gormr is kurmR on the Jelling stones; from about 1000 a dot could be added to show g. The name means a sore. The Norwegian poem calls it the curse of children, [[rune-poems/norwegian-rune-poem/6]] and the Icelandic one the house of rotting flesh. [[rune-poems/icelandic-rune-poem/6]]
+    The small angle of the older futhark has here become a full stave with one branch. It wrote both k and g, so that King Gormr is kurmR on the older Jelling stone; from about 1000 a dot could be added to show g. The name means a sore. The Norwegian poem calls it the curse of children, [[rune-poems/norwegian-rune-poem/6]] and the Icelandic one the house of rotting flesh. [[rune-poems/icelandic-rune-poem/6]]
   meaning: Modern readers who use the Norse row take it as a sore point that needs attention and care. Many simply borrow the brighter English meaning, the torch.
   poemPassageIds:
     - rune-poems/norwegian-rune-poem/6
