@@ -60,6 +60,7 @@ export const RADII = { small: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 // On a tablet, content keeps a readable line length.
 export const MAX_CONTENT_WIDTH = 680;
+export const FLOATING_SHADOW = '0 4px 14px rgba(0, 0, 0, 0.22)';
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 // Labels inside fixed-size controls stop growing at this system font scale.

@@ -6,7 +6,7 @@ import { ToastHost } from '../components/ToastHost.js';
 import { useSetting } from '../utils/hooks/useSetting.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
 import { ReminderCoordinator } from './calendar/ReminderCoordinator.js';
-import { LevelUpDialog } from './progress/LevelUpDialog.js';
+import { LevelUpBanner } from './progress/LevelUpBanner.js';
 import { RootNavigator } from './RootNavigator.js';
 import { DamagedDatabaseFrame } from './personalData/DamagedDatabaseFrame.js';
 
@@ -36,7 +36,7 @@ export function AppContent() {
         <ThemedNavigation />
       </DamagedDatabaseFrame>
       <ToastHost />
-      <LevelUpDialog />
+      <LevelUpBanner />
     </ThemeProvider>
   );
 }

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPEECH_RATES } from '../../constants/settings.js';
-import { RADII, SPACING } from '../../constants/theme.js';
+import { FLOATING_SHADOW, RADII, SPACING } from '../../constants/theme.js';
 import { useSetting, useUpdateSettings } from '../../utils/hooks/useSetting.js';
 import { useSpeechState } from '../../utils/hooks/useSpeech.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
     right: SPACING.medium,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.22)',
+    boxShadow: FLOATING_SHADOW,
   },
   listen: { width: 52, height: 52 },
   player: {
