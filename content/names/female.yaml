@@ -110,6 +110,7 @@
   gender: female
   meaning: Eagle strength
   elements: [{ form: örn, meaning: eagle }, { form: þrúðr, meaning: strength }]
+  bearer: Arnþrúðr, the wife of Þórir Hróaldsson and mother of Arinbjörn.
   source: Landnámabók
 
 - id: name-asa
@@ -391,7 +392,8 @@
   gender: female
   meaning: Firm and holy
   elements: [{ form: fastr, meaning: firm }, { form: vé, meaning: sanctuary; holy }]
-  source: Runestones of Sweden
+  bearer: Fastvé, Ónæmr’s daughter, in whose memory her son Ragnvaldr had runes carved.
+  source: Ed runestone (U 112), Uppland
 
 - id: name-freydis
   name: Freydís
@@ -401,6 +403,15 @@
   bearer: Freydís, who frightened off the Skrælings by slapping her breast with a sword. [[eiriks-saga-rauda/eiriks-saga-rauda/11/9]] [[eiriks-saga-rauda/eiriks-saga-rauda/11/10]]
   bearerEntryId: freydis
   source: Eiríks saga rauða
+
+- id: name-freygerdr
+  name: Freygerðr
+  englishName: Freygerd
+  gender: female
+  meaning: Freyr’s protection
+  elements: [{ form: Frey, meaning: "the god Freyr, or lord" }, { form: gerðr, meaning: "probably enclosure, protection" }]
+  bearer: Freygerðr, a daughter of the settler Hrafn the Foolish.
+  source: Landnámabók
 
 - id: name-fridgerdr
   name: Friðgerðr
@@ -505,6 +516,15 @@
   bearer: Gróa, the seeress who sang spells to loosen the whetstone in Þórr’s head. [[prose-edda/skaldskaparmal/25/1]]
   source: Skáldskaparmál
 
+- id: name-gudbjorg
+  name: Guðbjörg
+  englishName: Gudbjorg
+  gender: female
+  meaning: Help of the gods
+  elements: [{ form: guð, meaning: "god, the gods" }, { form: björg, meaning: "help, protection" }]
+  bearer: Guðbjörg, Önundr Tree-Foot’s sister and a great-grandmother of Saint Óláfr.
+  source: Grettis saga
+
 - id: name-gudfinna
   name: Guðfinna
   englishName: Gudfinna
@@ -602,7 +622,8 @@
   gender: female
   meaning: Beloved of the gods; an eastern relative of Guðríðr
   elements: [{ form: guð, meaning: "god, the gods" }, { form: ríðr, meaning: "a worn-down form of fríðr, beautiful or beloved" }]
-  source: Runestones of Sweden
+  bearer: Gyríðr, who had a stone raised together with Guðlaug.
+  source: Runestone U 328, Uppland
 
 - id: name-halla
   name: Halla
@@ -966,7 +987,8 @@
   gender: female
   meaning: Perhaps keel guardian
   elements: [{ form: kjölr, meaning: keel }, { form: vör, meaning: "probably wary one, or guardian" }]
-  source: Landnámabók
+  bearer: Kjölvör of Hraunskarð, a witch who raises a storm against Víglundr and his brother.
+  source: Víglundar saga
 
 - id: name-kolfinna
   name: Kolfinna
@@ -1178,7 +1200,8 @@
   gender: female
   meaning: Beloved of the powers
   elements: [{ form: regin, meaning: "the ruling powers, or counsel" }, { form: fríðr, meaning: "beautiful, originally beloved" }]
-  source: Runestones of Sweden
+  bearer: Ragnfríðr, who had a stone raised for her son Björn, who fell in Virland.
+  source: Frösunda runestone (U 346), Uppland
 
 - id: name-ragnheidr
   name: Ragnheiðr
@@ -1217,7 +1240,8 @@
   gender: female
   meaning: Secret; a short form of names in -rún
   elements: [{ form: rún, meaning: "secret, rune" }]
-  source: Runestones of Sweden
+  bearer: Rúna, who had a memorial made for her four sons.
+  source: Sjusta runestone (U 687), Uppland
 
 - id: name-salbjorg
   name: Salbjörg
@@ -1294,7 +1318,8 @@
   gender: female
   meaning: Probably snow and dedicated woman
   elements: [{ form: snær, meaning: snow }, { form: laug, meaning: probably promised or dedicated woman }]
-  source: Landnámabók
+  bearer: Snælaug Högnadóttir, whose marriage Bishop Þorlákr opposed.
+  source: Þorláks saga helga
 
 - id: name-solveig
   name: Solveig
@@ -1383,14 +1408,6 @@
   elements: [{ form: Þór, meaning: the god Þórr }]
   bearer: Tóla, who raised a stone for her son Haraldr, Yngvarr’s brother.
   source: Gripsholm runestone, Södermanland
-
-- id: name-ulfeidr
-  name: Úlfeiðr
-  englishName: Ulfeid
-  gender: female
-  meaning: Wolf-bright
-  elements: [{ form: úlfr, meaning: wolf }, { form: eiðr, meaning: "a worn-down form of heiðr, bright" }]
-  source: Landnámabók
 
 - id: name-ulfhildr
   name: Úlfhildr
@@ -1568,7 +1585,8 @@
   gender: female
   meaning: Þórr and Finn
   elements: [{ form: Þór, meaning: the god Þórr }, { form: finna, meaning: "feminine of finnr, a Sámi" }]
-  source: Landnámabók
+  bearer: Þorfinna, Vermundr’s daughter, the wife of Þorsteinn Kuggason.
+  source: Laxdæla saga
 
 - id: name-thorgerdr
   name: Þorgerðr
@@ -1632,13 +1650,6 @@
   elements: [{ form: Þór, meaning: the god Þórr }, { form: laug, meaning: probably promised or dedicated woman }]
   bearer: Þorlaug, the daughter of Víga-Glúmr.
   source: Víga-Glúms saga
-
-- id: name-thorleif
-  name: Þorleif
-  gender: female
-  meaning: Þórr’s heiress
-  elements: [{ form: Þór, meaning: the god Þórr }, { form: leif, meaning: "heiress, or inheritance" }]
-  source: Landnámabók
 
 - id: name-thorljot
   name: Þorljót

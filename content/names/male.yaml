@@ -124,7 +124,7 @@
   gender: male
   meaning: Eagle; a short form of names in Arn-
   elements: [{ form: örn, meaning: eagle }]
-  bearer: Árni Armóðsson, father of the Norwegian chieftains Kálfr, Finnr and Þorbergr.
+  bearer: Árni Arnmóðsson, father of the Norwegian chieftains Kálfr, Finnr and Þorbergr.
   source: Heimskringla
 
 - id: name-arnkell
