@@ -123,5 +123,5 @@ formulas:
         reason: The yew stays green through the cold and holds fast by its roots.
       - runeId: elder-nauthiz
         reason: “Need” names the hardship honestly.
-      - runeId: elder-isa
-        reason: Ice, which is the stave itself, is the stillness of waiting for the thaw.
+      - runeId: elder-dagaz
+        reason: Daylight is at the foot of the stave because even the longest night has an end.

@@ -12,7 +12,7 @@ export const BIND_RUNE_STROKE_WIDTH = 2.6;
 // Runes shrink from this scale until they fit on the stave one below another.
 export const MAX_RUNE_SCALE = 0.58;
 // From this many runes, one-sided runes are paired back to back to save room.
-export const MIN_PAIRED_LAYER_COUNT = 4;
+export const MIN_PAIRED_LAYER_COUNT = 3;
 // In rune units: how much bare stave a rune keeps beyond its twigs. Without it, Nauthiz at the
 // end of the stave would lose its form.
 export const STAVE_OVERHANG = 16;

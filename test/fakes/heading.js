@@ -1,4 +1,4 @@
-const FACE_UP = { x: 0, y: 0, z: 1 };
+export const FACE_UP = { x: 0, y: 0, z: 1 };
 
 /** Emits a sample only when the test calls emitSample. */
 export function createFakeHeading({ isAvailable = async () => true } = {}) {
