@@ -133,7 +133,11 @@ test('a cast is kept in the history with its positions and reversals', async () 
   await pressButton('Past readings');
   await pressButton(/^Three-rune cast/);
 
-  for (const name of [/^Past, Ansuz reversed/, /^Present, Raidho reversed/, /^What may come, Kenaz reversed/]) {
+  for (const name of [
+    /^Past, Ansuz reversed/,
+    /^Present, Raidho reversed/,
+    /^What may come, Kenaz reversed/,
+  ]) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatHeading, unwrapAngle } from '../../../src/utils/compass/angles.js';
 import { computeHeading } from '../../../src/utils/compass/computeHeading.js';
@@ -33,14 +33,20 @@ test('pitch, roll and the length of upVector have no effect on the heading', () 
   const tiltArbitrary = fc.double({ min: -1.3, max: 1.3, noNaN: true });
   const lengthArbitrary = fc.constantFrom(1, 9.81);
   fc.assert(
-    fc.property(fc.nat(359), tiltArbitrary, tiltArbitrary, lengthArbitrary, (expected, pitch, roll, z) => {
-      const heading = computeHeading(
-        tiltVector(buildFlatField(expected), pitch, roll),
-        tiltVector({ x: 0, y: 0, z }, pitch, roll),
-      );
+    fc.property(
+      fc.nat(359),
+      tiltArbitrary,
+      tiltArbitrary,
+      lengthArbitrary,
+      (expected, pitch, roll, z) => {
+        const heading = computeHeading(
+          tiltVector(buildFlatField(expected), pitch, roll),
+          tiltVector({ x: 0, y: 0, z }, pitch, roll),
+        );
 
-      expect(unwrapAngle(heading, expected)).toBeCloseTo(expected);
-    }),
+        expect(unwrapAngle(heading, expected)).toBeCloseTo(expected);
+      },
+    ),
   );
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { drawRunes } from '../../../src/utils/compass/drawRunes.js';
 import { listRuneReadings } from '../../../src/utils/database/compassRepository.js';

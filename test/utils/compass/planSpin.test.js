@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ELDER_FUTHARK } from '../../../src/constants/elderFuthark.js';
 import { getRuneIndexAtAngle, normalizeAngle } from '../../../src/utils/compass/angles.js';

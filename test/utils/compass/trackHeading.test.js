@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { trackHeading } from '../../../src/utils/compass/trackHeading.js';
 import { buildFlatField, FACE_UP } from '../../fakes/heading.js';

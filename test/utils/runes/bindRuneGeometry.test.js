@@ -1,8 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BIND_RUNE_STROKE_WIDTH, FRAME_RADIUS } from '../../../src/constants/bindRune.js';
 import { ELDER_FUTHARK } from '../../../src/constants/elderFuthark.js';
-import { buildBindRuneStrokes, isMirrorSymmetric } from '../../../src/utils/runes/bindRuneGeometry.js';
+import {
+  buildBindRuneStrokes,
+  isMirrorSymmetric,
+} from '../../../src/utils/runes/bindRuneGeometry.js';
 
 const layersArbitrary = fc.uniqueArray(
   fc.record({
@@ -28,7 +31,9 @@ test('every combination stays inside the frame', () => {
 test('the runes share one stave', () => {
   fc.assert(
     fc.property(layersArbitrary, (layers) => {
-      const staves = buildBindRuneStrokes(layers).filter((points) => points.every(([x]) => x === 0));
+      const staves = buildBindRuneStrokes(layers).filter((points) =>
+        points.every(([x]) => x === 0),
+      );
 
       expect(staves).toHaveLength(1);
     }),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_OFFSET } from '../../../src/constants/bindRune.js';
 import { ELDER_FUTHARK } from '../../../src/constants/elderFuthark.js';
