@@ -27,14 +27,13 @@ export function useNeedle() {
     },
   );
 
-  /** Resolves when the needle rests on runeId, or to false if the screen closes first. */
+  /** Resolves to true when the needle rests on spin.runeId, or to false if the screen closes first. */
   async function spinNeedle({ delayMs, ...spin }) {
     const { restingAngle, durationMs } = planSpin({ ...spin, startAngle: needleAngle.get() });
     const isAtRest = await new Promise((resolve) => {
-      const settle = (isFinished) => resolve(isFinished);
       const config = { duration: durationMs, easing: DECELERATION };
       const animation = withTiming(restingAngle, config, (isFinished) =>
-        scheduleOnRN(settle, isFinished),
+        scheduleOnRN(resolve, isFinished),
       );
       needleAngle.set(withDelay(delayMs, animation));
     });
