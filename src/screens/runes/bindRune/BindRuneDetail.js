@@ -1,5 +1,3 @@
-import { ElderRuneGlyph } from '../../../components/artwork/ElderRuneGlyph.js';
-import { EmblemBadge } from '../../../components/artwork/EmblemBadge.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { Button } from '../../../components/Button.js';
 import { DetailHeading } from '../../../components/DetailHeading.js';
@@ -13,6 +11,7 @@ import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
 import { BindRuneArtwork } from './BindRuneArtwork.js';
 import { DeleteButton } from './DeleteButton.js';
+import { RuneBadge } from './RuneBadge.js';
 import { ShareButton } from './ShareButton.js';
 
 export function BindRuneDetail({ bindRune, onEdit }) {
@@ -41,9 +40,7 @@ export function BindRuneDetail({ bindRune, onEdit }) {
           <ListCard
             key={runeId}
             leading={
-              <EmblemBadge>
-                <ElderRuneGlyph runeId={runeId} size={26} />
-              </EmblemBadge>
+              <RuneBadge runeId={runeId} />
             }
             title={getElderRune(runeId).name}
             subtitle={runes?.find((rune) => rune.id === runeId).keywords}

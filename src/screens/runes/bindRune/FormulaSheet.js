@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText.js';
-import { ElderRuneGlyph } from '../../../components/artwork/ElderRuneGlyph.js';
-import { EmblemBadge } from '../../../components/artwork/EmblemBadge.js';
 import { Button } from '../../../components/Button.js';
 import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/theme.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
 import { BindRuneArtwork } from './BindRuneArtwork.js';
+import { RuneBadge } from './RuneBadge.js';
 
 export function FormulaSheet({ formula, onUse, onClose }) {
   return (
@@ -22,9 +21,7 @@ export function FormulaSheet({ formula, onUse, onClose }) {
       </View>
       {formula.runes.map(({ runeId, reason }) => (
         <View key={runeId} style={styles.reason}>
-          <EmblemBadge>
-            <ElderRuneGlyph runeId={runeId} size={26} />
-          </EmblemBadge>
+          <RuneBadge runeId={runeId} />
           <View style={styles.reasonText}>
             <AppText preset="cardTitle">{getElderRune(runeId).name}</AppText>
             <AppText preset="caption" color="textSecondary">

@@ -1,4 +1,5 @@
-import { openTab, pressControl, renderApp } from '../../../support/renderApp.js';
+import { pressControl } from '../../../support/renderApp.js';
+import { openRuneSegment } from '../../../support/runes.js';
 
 export async function toggleRunes(...runeNames) {
   for (const runeName of runeNames) {
@@ -8,9 +9,9 @@ export async function toggleRunes(...runeNames) {
 
 /** Launches the app and chooses runeNames in the Bind Rune editor. Resolves to the services. */
 export async function startBindRune(...runeNames) {
-  const services = await renderApp();
-  await openTab('Runes');
-  await pressControl('radio', 'Bind Rune');
+  // On real timers, a screen transition can end between two steps of a test, outside act().
+  jest.useFakeTimers();
+  const services = await openRuneSegment('Bind Rune');
   await toggleRunes(...runeNames);
   return services;
 }
