@@ -1,6 +1,6 @@
-// The eight staves, clockwise from north, after the figure in the Huld manuscript. Each is drawn
-// pointing up from the origin. terminal is the shaft and its end, marks cross the shaft, and dots
-// are [x, y] centres.
+// The eight staves, clockwise from north: a stylised form of the Huld manuscript's figure, not a
+// facsimile. Each is drawn pointing up from the origin. terminal is the shaft and its end, marks
+// cross the shaft, and dots are [x, y] centres.
 export const VEGVISIR_STAVES = [
   {
     terminal: 'M0 0V-96M-16 -96V-80H16V-96',

@@ -39,9 +39,7 @@ export function BindRuneDetail({ bindRune, onEdit }) {
         {layers.map(({ runeId }) => (
           <ListCard
             key={runeId}
-            leading={
-              <RuneBadge runeId={runeId} />
-            }
+            leading={<RuneBadge runeId={runeId} />}
             title={getElderRune(runeId).name}
             subtitle={runes?.find((rune) => rune.id === runeId).keywords}
             onPress={() => openTarget({ targetType: 'rune', targetId: runeId })}
