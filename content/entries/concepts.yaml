@@ -319,7 +319,7 @@
   type: concept
   category: ritual
   tradition: norse
-  provenance: folk
+  provenance: modern
   title: Vegvísir
   englishName: Wayfinder
   altNames: [Vegvisir, Viking compass, Runic compass, Galdrastafur]

@@ -1,4 +1,5 @@
-import { ENTRY_TYPE_LABELS, TRADITION_LABELS } from '../../../src/constants/lore.js';
+import { TRADITION_LABELS } from '../../../src/constants/lore.js';
+import { getEntryOverline } from '../../../src/utils/lore/describeEntry.js';
 
 function describeEntry(entry) {
   return {
@@ -6,7 +7,7 @@ function describeEntry(entry) {
     targetType: 'entry',
     targetId: entry.id,
     title: entry.title,
-    subtitle: [entry.englishName, ENTRY_TYPE_LABELS[entry.type]].filter(Boolean).join(' · '),
+    subtitle: [entry.englishName, getEntryOverline(entry)].filter(Boolean).join(' · '),
     emblem: entry.emblem,
     titles: [entry.title, entry.englishName],
     altNames: entry.altNames,

@@ -5,11 +5,11 @@ import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
 import { Button } from '../../components/Button.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Sheet } from '../../components/Sheet.js';
-import { ENTRY_TYPE_LABELS, TRADITION_LABELS } from '../../constants/lore.js';
 import { SPACING } from '../../constants/theme.js';
 import { getEntry } from '../../utils/database/entryRepository.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
+import { getEntryOverline } from '../../utils/lore/describeEntry.js';
 
 function EntryPreview({ entry, onOpen }) {
   const firstParagraph = entry.paragraphs.find((paragraph) => paragraph.segments);
@@ -18,10 +18,9 @@ function EntryPreview({ entry, onOpen }) {
       <View style={styles.summary}>
         <EmblemBadge name={entry.emblem} size={72} />
         <View style={styles.summaryText}>
-          <AppText
-            preset="overline"
-            color="accent"
-          >{`${ENTRY_TYPE_LABELS[entry.type]} · ${TRADITION_LABELS[entry.tradition]}`}</AppText>
+          <AppText preset="overline" color="accent">
+            {getEntryOverline(entry)}
+          </AppText>
           <AppText preset="subtitle">{entry.summary}</AppText>
         </View>
       </View>
