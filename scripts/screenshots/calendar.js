@@ -79,4 +79,16 @@ export const scenes = [
       await capture('editor-discard');
     },
   },
+  {
+    parameters: { tappedEvent: 'deleted-event' },
+    settings: { enabledTraditions: [], calendarSystem: 'celtic', firstDayOfWeek: 0 },
+    async run(page, capture) {
+      await waitForText(page, 'No longer available');
+      await capture('event-removed');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Calendar');
+      await scrollPage(page, 2000);
+      await capture('no-events');
+    },
+  },
 ];

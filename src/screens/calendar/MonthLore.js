@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
+import { PROVENANCE_LABELS } from '../../constants/lore.js';
 import { SPACING } from '../../constants/theme.js';
 import { formatDateRange, joinDetails } from '../../utils/calendar/describeOccurrence.js';
 
@@ -15,7 +16,11 @@ export function MonthLore({ page, month }) {
         <View style={styles.titles}>
           <AppText preset="cardTitle">{joinDetails([month.name, meaning])}</AppText>
           <AppText preset="caption" color="textSecondary">
-            {joinDetails([formatDateRange(month), month.isApproximate && 'approximate'])}
+            {joinDetails([
+              formatDateRange(month),
+              month.isApproximate && 'approximate',
+              PROVENANCE_LABELS[page.systems[calendarSystem].provenance],
+            ])}
           </AppText>
         </View>
       </View>

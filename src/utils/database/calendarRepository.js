@@ -11,7 +11,7 @@ import {
 import { getUserEvent, listUserEvents, updateUserEventReminder } from './userEventRepository.js';
 
 /** Resolves to { events, astroDates, settings }: all that the pure calendar functions need for range. */
-async function loadCalendar(runtime, range, settings) {
+export async function loadCalendar(runtime, range, settings) {
   const [observances, userEvents, astroDates] = await Promise.all([
     listObservances(runtime),
     listUserEvents(runtime.userDatabase, range),

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { USER_TRADITION } from '../../../constants/calendar.js';
 import { ROUTES, TABS } from '../../../constants/routes.js';
+import { getLocalDate } from '../../../utils/calendar/localDate.js';
+import { listNextOccurrences } from '../../../utils/calendar/nextOccurrences.js';
 import { deleteUserEvent, saveUserEvent } from '../../../utils/database/userEventRepository.js';
 import { useRuntime } from '../../../utils/hooks/useRuntime.js';
 import { useActionRunner, useToast } from '../../../utils/hooks/useToast.js';
 
-/** saveEvent(values) and deleteEvent() close the editor if they succeed, and then set isFinishedRef. */
+/** saveEvent(values) and deleteEvent() set isFinishedRef and close the editor if they succeed. */
 export function useEventActions(eventId, isNew) {
   const navigation = useNavigation();
   const { userDatabase, services } = useRuntime();
@@ -22,7 +25,12 @@ export function useEventActions(eventId, isNew) {
     }
   }
 
-  function showInCalendar(date) {
+  function showInCalendar(values) {
+    const today = getLocalDate(services.clock.getCurrentTime());
+    const [{ startDate: date }] = listNextOccurrences(
+      { ...values, tradition: USER_TRADITION },
+      today,
+    );
     navigation.popTo(ROUTES.tabs, { screen: TABS.calendar, params: { date } });
   }
 
@@ -35,9 +43,7 @@ export function useEventActions(eventId, isNew) {
           { ...values, id: eventId },
           services.clock.getCurrentTime(),
         );
-        finishEditing('Event saved', () =>
-          isNew ? showInCalendar(values.startDate) : navigation.goBack(),
-        );
+        finishEditing('Event saved', () => (isNew ? showInCalendar(values) : navigation.goBack()));
       }, 'The event could not be saved. Please try again.'),
     deleteEvent: () =>
       runAction(async () => {

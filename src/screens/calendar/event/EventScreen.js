@@ -35,7 +35,7 @@ export function EventScreen({ navigation, route }) {
   const action = isUserEvent(event) ? (
     <IconButton
       label="Edit event"
-      icon="create-outline"
+      icon="pencil"
       onPress={() => navigation.push(ROUTES.eventEditor, { eventId })}
     />
   ) : (

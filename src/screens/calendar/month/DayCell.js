@@ -8,6 +8,9 @@ import { formatTraditionalDate } from '../../../utils/calendar/describeOccurrenc
 import { formatLocalDate } from '../../../utils/calendar/localDate.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
 
+// Two digits at this scale still fit a seventh of a 320 dp screen.
+const MAX_NUMBER_FONT_SCALE = 1.6;
+
 function describeDay(localDate, { isToday, traditionalDate, newOrFullMoon, eventCount }) {
   return [
     formatLocalDate(localDate, 'D MMMM YYYY, dddd'),
@@ -42,7 +45,11 @@ export function DayCell({ date, marking, testID, onPress }) {
           isSelected && { backgroundColor: colors.accent },
         ]}
       >
-        <AppText isCompact color={getTextColor(isToday, 'textPrimary')} style={styles.number}>
+        <AppText
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+          color={getTextColor(isToday, 'textPrimary')}
+          style={styles.number}
+        >
           {date.day}
         </AppText>
         <AppText
