@@ -18,6 +18,8 @@ testInBrowser('delivers the reminder of a new event, and opens the event from it
   await pressControl(page, 'switch', 'Remind me');
   await pressButton(page, 'Save');
   await waitForText(page, 'Your event · 09:50');
+  // Scheduling follows the save, and shows nothing to wait for.
+  await page.waitForTimeout(2000);
 
   await page.clock.fastForward('10:00');
   await pressButton(page, /^Notification: Light the candle/);

@@ -17,7 +17,7 @@ export function MonthLore({ page, month }) {
           <AppText preset="cardTitle">{joinDetails([month.name, meaning])}</AppText>
           <AppText preset="caption" color="textSecondary">
             {joinDetails([
-              formatDateRange(month),
+              formatDateRange(month, { monthTemplate: 'MMM' }),
               month.isApproximate && 'approximate',
               PROVENANCE_LABELS[page.systems[calendarSystem].provenance],
             ])}

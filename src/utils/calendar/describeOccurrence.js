@@ -1,5 +1,5 @@
 import { TRADITION_LABELS } from '../../constants/lore.js';
-import { countDaysBetween } from './gregorianDates.js';
+import { countDaysBetween, getMonth, getYear } from './gregorianDates.js';
 import { formatLocalDate } from './localDate.js';
 import { isUserEvent } from './occurrences.js';
 
@@ -29,16 +29,17 @@ export function describeCountdown(occurrence, today) {
 }
 
 /** Such as "22–24 January 2027" or "28 June – 11 July 2029". */
-export function formatDateRange({ startDate, endDate }) {
-  const endText = formatLocalDate(endDate, 'D MMMM YYYY');
+export function formatDateRange({ startDate, endDate }, { monthTemplate = 'MMMM' } = {}) {
+  const fullTemplate = `D ${monthTemplate} YYYY`;
+  const endText = formatLocalDate(endDate, fullTemplate);
   if (startDate === endDate) {
     return endText;
   }
-  if (startDate.slice(0, 7) === endDate.slice(0, 7)) {
+  if (getMonth(startDate) === getMonth(endDate)) {
     return `${formatLocalDate(startDate, 'D')}–${endText}`;
   }
-  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${formatLocalDate(startDate, isSameYear ? 'D MMMM' : 'D MMMM YYYY')} – ${endText}`;
+  const isSameYear = getYear(startDate) === getYear(endDate);
+  return `${formatLocalDate(startDate, isSameYear ? `D ${monthTemplate}` : fullTemplate)} – ${endText}`;
 }
 
 /** Joins the details that are present. */

@@ -1,7 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
 
+import { ReminderCoordinator } from '../../../src/screens/calendar/ReminderCoordinator.js';
+import { createRuntime } from '../../../src/utils/createRuntime.js';
+import { saveUserEvent } from '../../../src/utils/database/userEventRepository.js';
+import { RuntimeContext } from '../../../src/utils/hooks/useRuntime.js';
+import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { createFakeNotifications } from '../../fakes/notifications.js';
 import { createDatabasesWithEvents, openCalendar } from '../../support/calendarActions.js';
+import { buildUserEvent } from '../../support/calendarData.js';
 import {
   changeAppState,
   flushEffects,
@@ -108,6 +115,25 @@ test('schedules stored reminders once notifications are allowed in the settings'
 
   expect(screen.getByText('Notifications are on')).toBeOnTheScreen();
   expect(notifications.scheduled).toHaveLength(1);
+});
+
+test('schedules a reminder that reaches the database from outside the calendar, as in an import', async () => {
+  const runtime = await createRuntime(
+    createFakeServices({ notifications: createFakeNotifications({ permission: 'granted' }) }),
+  );
+  render(
+    <RuntimeContext value={runtime}>
+      <NavigationContainer>
+        <ReminderCoordinator />
+      </NavigationContainer>
+    </RuntimeContext>,
+  );
+  await flushEffects();
+
+  await saveUserEvent(runtime.userDatabase, buildUserEvent({ isReminderOn: true }), new Date(0));
+  await flushEffects();
+
+  expect(runtime.services.notifications.scheduled).toMatchObject([{ title: 'Supper' }]);
 });
 
 test('warns when the reminder time has already passed', async () => {

@@ -23,7 +23,9 @@ export function ObservanceDetails({ occurrence: { event, startDate }, laterOccur
     { label: 'Lasts', value: event.durationDays > 1 && `${event.durationDays} days` },
     {
       label: 'Later dates',
-      value: !event.rule.startsWith('fixed') && laterOccurrences.map(formatDateRange).join('\n'),
+      value:
+        !event.rule.startsWith('fixed') &&
+        laterOccurrences.map((occurrence) => formatDateRange(occurrence)).join('\n'),
     },
     { label: 'Also called', value: event.altNames.join(', ') },
     { label: 'Source', value: event.source },

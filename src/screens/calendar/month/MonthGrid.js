@@ -7,6 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText.js';
 import { SPACING } from '../../../constants/theme.js';
 import { OLD_NORSE_WEEKDAYS } from '../../../constants/weekdays.js';
+import { getMonth } from '../../../utils/calendar/gregorianDates.js';
 import { useSetting } from '../../../utils/hooks/useSetting.js';
 import { DayCell } from './DayCell.js';
 
@@ -43,7 +44,12 @@ export function MonthGrid({
   onSelectDate,
 }) {
   const firstDayOfWeek = useSetting('firstDayOfWeek');
-  const selectDay = useCallback(({ dateString }) => onSelectDate(dateString), [onSelectDate]);
+  // A swipe can end as a press on the month that it leaves, which would select that month again.
+  const isLeaving = month !== getMonth(selectedDate);
+  const selectDay = useCallback(
+    ({ dateString }) => !isLeaving && onSelectDate(dateString),
+    [isLeaving, onSelectDate],
+  );
   const markedDates = Object.fromEntries(
     Object.entries(daysByDate).map(([date, day]) => [
       date,

@@ -48,4 +48,4 @@ export function ReminderHourCard() {
   );
 }
 
-const styles = StyleSheet.create({ hour: { minWidth: '21%', flexGrow: 1 } });
+const styles = StyleSheet.create({ hour: { minWidth: 72, flexGrow: 1 } });
