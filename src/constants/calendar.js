@@ -49,10 +49,3 @@ export const WEEKDAY_NAMES = [
 
 export const UPCOMING_EVENT_COUNT = 8;
 export const FIRST_WEEKDAY_CHOICES = [1, 0, 6];
-
-export const TRADITION_DESCRIPTIONS = {
-  norse: 'Blóts and the Icelandic year',
-  anglosaxon: 'Bede’s feasts and the old seasons',
-  celtic: 'Quarter days and folk festivals',
-  wiccan: 'The eight sabbats',
-};
