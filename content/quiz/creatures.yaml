@@ -122,7 +122,7 @@
   topic: creatures
   question: What did Fáfnir wear that frightened all living things?
   answer: The helm of terror
-  wrongAnswers: [The cloak of night, A collar of skulls, The mail of fire]
+  wrongAnswers: [The cloak of dread, The collar of horror, The mail of fear]
   explanation: Sigurðr retorts in Fáfnismál that it protects no one where angry men must fight.
   link: aegishjalmr
 
@@ -170,7 +170,7 @@
   topic: creatures
   question: When do Óðinn’s ravens come back from their daily flight?
   answer: At the morning meal
-  wrongAnswers: [At sunset, At midnight, At moonrise]
+  wrongAnswers: [At the evening feast, At midnight, At moonrise]
   explanation: Gylfaginning has them sent out at daybreak.
   link: huginn
 
@@ -459,7 +459,7 @@
   question: How did Loki save his head after losing it in a bet with Brokkr?
   answer: He had not staked his neck
   wrongAnswers: [He paid its weight in gold, He hid it with a spell, He proved that the dwarf had cheated]
-  explanation: Skáldskaparmál says that the dwarf reached for needle and thread instead.
+  explanation: Skáldskaparmál says that the dwarf stitched his lips together with a thong instead.
   link: brokkr-and-eitri
 
 - id: creatures-059
@@ -482,7 +482,7 @@
   topic: creatures
   question: Why did Otr eat with his eyes shut?
   answer: He hated to see the food grow less
-  wrongAnswers: [He was dazzled by the water, He had been cursed by a dwarf, He was ashamed of his shape]
+  wrongAnswers: [He was dazzled by the sun on the water, He had been cursed by a dwarf, He was ashamed of his shape]
   explanation: He was eating a salmon in this way, the story goes in Völsunga saga, when Loki’s stone struck.
   link: otr
 
@@ -554,7 +554,7 @@
   topic: creatures
   question: What must the dwarf-made sword Dáinsleif do whenever it is drawn?
   answer: Kill a man
-  wrongAnswers: [Be wetted in a stream, Change its owner, Tell its own history]
+  wrongAnswers: [Be wetted in a stream, Draw sparks, Tell its own history]
   explanation: The claim is made in Skáldskaparmál, one of several warnings that dwarves’ work is dangerous.
   link: dwarves
 
@@ -898,7 +898,7 @@
   topic: creatures
   question: From what is the ship Naglfar built?
   answer: Dead people’s nails
-  wrongAnswers: [Whales’ ribs, Gallows timber, Broken shields]
+  wrongAnswers: [Stranded whales’ ribs, Gallows timber, Broken shields]
   explanation: Snorri warns that anyone who dies untrimmed adds to its material.
   link: naglfar
 
@@ -914,7 +914,7 @@
   topic: creatures
   question: What is odd about the Fomorians who fight Partholón?
   answer: Each has one arm and one leg
-  wrongAnswers: [Each has three heads, They cast no shadows, They walk backwards]
+  wrongAnswers: [Each has three heads and a tail, They cast no shadows, They walk backwards]
   explanation: So says Lebor Gabála Érenn, although other texts give them a beautiful king.
   link: fomorians
 
@@ -944,9 +944,9 @@
 
 - id: creatures-119
   topic: creatures
-  question: Which late fruit were Irish children told that the púca had fouled?
-  answer: Blackberries
-  wrongAnswers: [Apples, Sloes, Rose hips]
+  question: What were Irish children told that the púca did to late blackberries?
+  answer: Fouled them
+  wrongAnswers: [Counted them, Sweetened them, Sold them]
   explanation: Yeats records that November Day is sacred to him.
   link: puca
 
@@ -978,7 +978,7 @@
   topic: creatures
   question: How did Fionn get the wisdom of the salmon?
   answer: He sucked his burnt thumb
-  wrongAnswers: [He swallowed its eye, He spared its life, He wore its skin]
+  wrongAnswers: [He swallowed its right eye, He spared its life, He wore its skin]
   explanation: The Boyhood Deeds of Fionn says that he was only meant to cook it.
   link: salmon-of-knowledge
 
@@ -1106,7 +1106,7 @@
   topic: creatures
   question: What does the being called a mære do?
   answer: Presses on sleepers
-  wrongAnswers: [Sours the milk, Steals horses, Swaps babies]
+  wrongAnswers: [Sours the milk, Steals horses, Swaps newborn babies]
   explanation: Bald’s Leechbook prescribes herbs for her victims, and she survives in “nightmare”.
   link: maere
 

@@ -304,7 +304,7 @@
 
 - id: gods-039
   topic: gods
-  question: Why was Höðr standing outside the ring while the gods threw things at Baldr?
+  question: Why was Höðr standing at the edge of the ring while the gods threw things at Baldr?
   answer: He was blind
   wrongAnswers: [He was lame in one leg, He was too young, He was an outlaw]
   explanation: This is Snorri’s account, and the Eddic poems never mention the handicap.
@@ -379,7 +379,7 @@
   question: Who are Óðinn’s two brothers?
   answer: Vili and Vé
   wrongAnswers: [Móði and Magni, Váli and Víðarr, Iði and Gangr]
-  explanation: Völuspá says that these sons of Borr raised up the lands.
+  explanation: Gylfaginning names all three as the sons of Borr and Bestla.
   link: borr
 
 - id: gods-049
@@ -435,7 +435,7 @@
   question: Which goddess knows all fates, though she does not tell them?
   answer: Frigg
   wrongAnswers: [Sif, Iðunn, Skaði]
-  explanation: Freyja says so in her defence in Lokasenna.
+  explanation: Freyja says so of her in Lokasenna, in answer to Loki’s abuse.
   link: frigg
 
 - id: gods-056
@@ -642,7 +642,7 @@
   topic: gods
   question: Whom does the goddess Lofn especially help?
   answer: Couples forbidden to marry
-  wrongAnswers: [Women in childbirth, Sailors far from land, Orphaned children]
+  wrongAnswers: [Women in childbirth, Sailors out of sight of land, Orphaned children]
   explanation: Gylfaginning says that she gets leave for them from the All-Father or Frigg.
   link: lofn
 
@@ -736,7 +736,7 @@
 
 - id: gods-093
   topic: gods
-  question: Which royal family descends from Freyr?
+  question: Which royal family does Snorri trace back to Freyr?
   answer: The Ynglings
   wrongAnswers: [The Völsungs, The Skjöldungs, The Niflungs]
   explanation: Ynglinga saga turns him into an early king of Sweden whose death was kept secret.
@@ -1080,7 +1080,7 @@
 
 - id: gods-136
   topic: gods
-  question: Who was the old woman who wrestled Þórr down to one knee?
+  question: Who was really wrestling Þórr when a woman forced him down to one knee?
   answer: Old age
   wrongAnswers: [Death itself, Starvation, The earth]
   explanation: Útgarða-Loki explains it in Gylfaginning, once his guests are safely outside the walls.
@@ -1242,7 +1242,7 @@
   topic: gods
   question: How did Logi beat Loki in an eating contest?
   answer: He ate the bones and trough too
-  wrongAnswers: [He hid the meat in a bag, He ate with three mouths, He put Loki to sleep]
+  wrongAnswers: [He hid the meat in a leather bag, He ate with three mouths, He put Loki to sleep]
   explanation: In Gylfaginning he turns out to be wildfire.
   link: logi
 

@@ -178,7 +178,7 @@
   topic: realms
   question: What must Skírnir ride through to reach Gerðr’s home?
   answer: Fire
-  wrongAnswers: [A waterfall, A wall of thorns, A river of knives]
+  wrongAnswers: [Hail, A wall of thorns, A river of knives]
   explanation: In Skírnismál he has borrowed Freyr’s horse for the purpose.
   link: skirnir
 
@@ -202,7 +202,7 @@
   topic: realms
   question: On what occasion was Freyr given Álfheimr?
   answer: Cutting his first tooth
-  wrongAnswers: [Marrying Gerðr, Killing Beli, Coming of age]
+  wrongAnswers: [Marrying Gerðr, Killing the giant Beli, Coming of age]
   explanation: Grímnismál does not explain what he has to do with elves.
   link: alfheimr
 
@@ -232,7 +232,7 @@
 
 - id: realms-030
   topic: realms
-  question: In which direction lies the world of fire?
+  question: In which direction does Snorri put the world of fire?
   answer: South
   wrongAnswers: [North, East, West]
   explanation: Gylfaginning says that no stranger can cross it.
@@ -281,7 +281,7 @@
 - id: realms-036
   topic: realms
   question: Which of these names for a world is not found in the Eddas?
-  answer: Helheim
+  answer: Helheimr
   wrongAnswers: [Vanaheimr, Álfheimr, Miðgarðr]
   explanation: The Eddas use a single short name for both the realm of the dead and its ruler.
   link: hel-realm
@@ -610,7 +610,7 @@
   topic: realms
   question: Under whom will Bifröst break?
   answer: The sons of Múspell
-  wrongAnswers: [The Einherjar, The Valkyries, The dwarves]
+  wrongAnswers: [The Einherjar, The Valkyries, The sons of Ívaldi]
   explanation: Gylfaginning admits that it is very strong, but says that nothing is safe from them.
   link: bifrost
 
@@ -626,7 +626,7 @@
   topic: realms
   question: What was the middle of the primeval gulf like, between ice and sparks?
   answer: Mild as windless air
-  wrongAnswers: [Black as pitch, Thick as clay, Salt as the sea]
+  wrongAnswers: [Black as boiling pitch, Thick as clay, Salt as the sea]
   explanation: It was there, Snorri says, that melting drops came alive.
   link: ginnungagap
 
@@ -666,7 +666,7 @@
   topic: realms
   question: How did Þórr and his companions get into Útgarðr?
   answer: Between the bars of the gate
-  wrongAnswers: [Through the smoke hole, By smashing the wall, On an eagle’s back]
+  wrongAnswers: [Down through the smoke hole, By smashing the wall, On an eagle’s back]
   explanation: Snorri says that they had to lay their heads right back to see over the place.
   link: utgardr
 
@@ -674,7 +674,7 @@
   topic: realms
   question: What did Þórr see when he turned back to smash Útgarðr?
   answer: Wide, beautiful plains
-  wrongAnswers: [An army of giants, A wall of flame, A bottomless lake]
+  wrongAnswers: [A great army of giants, A wall of flame, A bottomless lake]
   explanation: In Gylfaginning the name means this one fortress, not the whole outer world.
   link: utgardr
 
@@ -928,10 +928,10 @@
 
 - id: realms-117
   topic: realms
-  question: Which island remembers Manannán as its first ruler?
-  answer: The Isle of Man
-  wrongAnswers: [Anglesey, Iona, Arran]
-  explanation: Local tradition says that he hid it in mist and was paid a rent of rushes.
+  question: What rent did the Isle of Man pay to Manannán, its first ruler?
+  answer: Rushes
+  wrongAnswers: [Herring, Salt, Fleeces]
+  explanation: Local tradition says that it was paid at midsummer, and that he hid the island in mist.
   link: manannan
 
 - id: realms-118

@@ -16,7 +16,7 @@
 
 - id: runes-003
   topic: runes
-  question: In which script did the Vikings write?
+  question: In which script did the Vikings normally write?
   answer: The Younger Futhark
   wrongAnswers: [The Elder Futhark, The futhorc, Ogham]
   explanation: Most of their inscriptions are practical things, such as memorials and owners’ names.
@@ -24,7 +24,7 @@
 
 - id: runes-004
   topic: runes
-  question: Where have medieval rune sticks with business notes and love messages been found?
+  question: Which town is famous for its medieval rune sticks with business notes and love messages?
   answer: Bergen
   wrongAnswers: [Uppsala, Jelling, Reykjavík]
   explanation: The finds from Bryggen show runes in everyday use, and include prayers too.
@@ -179,7 +179,7 @@
   question: For whom is riding worst, according to the Norwegian Rune Poem?
   answer: The horses
   wrongAnswers: [The old, Kings, Messengers]
-  explanation: The Icelandic poem agrees, calling it bliss for the one who sits.
+  explanation: The Icelandic poem agrees, calling it bliss for the rider and labour for the mount.
   link: elder-raidho
 
 - id: runes-024
@@ -257,7 +257,7 @@
 
 - id: runes-033
   topic: runes
-  question: After which event did English scribes give up the rune Wynn?
+  question: Which event led English scribes, in time, to give up the rune Wynn?
   answer: The Norman Conquest
   wrongAnswers: [The Synod of Whitby, The raid on Lindisfarne, The Reformation]
   explanation: Until the doubled u replaced it, it stood on nearly every page of Old English.
@@ -284,7 +284,7 @@
   question: What does Hagalaz stand for in modern readings?
   answer: Disruption
   wrongAnswers: [Partnership, Inheritance, Eloquence]
-  explanation: Readers add, from the rune poems, that ice from the sky soon turns to water.
+  explanation: Readers add, from the Old English poem, that ice from the sky soon turns to water.
   link: elder-hagalaz
 
 - id: runes-037
@@ -620,7 +620,7 @@
 
 - id: runes-078
   topic: runes
-  question: In the modern birth-rune scheme, which rune takes in the winter solstice?
+  question: In the modern birth-rune scheme, which rune takes in the December solstice?
   answer: Jera
   wrongAnswers: [Dagaz, Sowilo, Berkano]
   explanation: The scheme gives it 13 to 27 December, when the sun turns.
@@ -784,7 +784,7 @@
   topic: runes
   question: Which monument carries lines of a poem on the Crucifixion in runes?
   answer: The Ruthwell Cross
-  wrongAnswers: [The Franks Casket, The Kylver stone, The Alfred Jewel]
+  wrongAnswers: [The Bewcastle Cross, The Gosforth Cross, Muiredach’s Cross]
   explanation: One of the signs on this Dumfriesshire monument is known from nowhere else.
   link: anglosaxon-cealc
 
@@ -857,7 +857,7 @@
   question: Who invented the modern “Celtic tree calendar”?
   answer: Robert Graves
   wrongAnswers: [W. B. Yeats, Julius Caesar, Lady Gregory]
-  explanation: It first appeared in The White Goddess in 1948.
+  explanation: He set it out in The White Goddess in 1948.
   link: ogham
 
 - id: runes-108
@@ -984,7 +984,7 @@
   topic: runes
   question: Which short charm word is found on many runic gold pendants?
   answer: alu
-  wrongAnswers: [odin, heil, sig]
+  wrongAnswers: [ymi, fen, orm]
   explanation: Its sense is still disputed, though it is common in the fifth and sixth centuries.
   link: elder-uruz
 
@@ -1038,7 +1038,7 @@
 
 - id: runes-130
   topic: runes
-  question: What does “the path of the serpent” mean in the Icelandic Rune Poem?
+  question: What does the Icelandic Rune Poem mean by the path of the “grave-fish”, or serpent?
   answer: Gold
   wrongAnswers: [The sea, Grass, Poison]
   explanation: It is one of two kennings in the poem’s opening stanza.
@@ -1097,8 +1097,8 @@
 - id: runes-137
   topic: runes
   question: What is unusual about the English rune Stān?
-  answer: No carver is known to have used it
-  wrongAnswers: [It was cut only on coins, It was always painted red, It was borrowed from ogham]
+  answer: No known English carving has it
+  wrongAnswers: [It was cut only on coins, It was always painted red, It was borrowed from Irish ogham]
   explanation: It appears in manuscript lists, and may be a learned invention.
   link: anglosaxon-stan
 
