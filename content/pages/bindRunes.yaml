@@ -1,6 +1,6 @@
 history: |
   Carvers really did join runes. From the earliest inscriptions to the Middle Ages, two neighbouring letters sometimes share one stave, much as æ joins a and e. Most of these bind runes are simply a way of writing, and they are rare on Viking Age stones.
-  The poems do speak of runes carved for a purpose: Sigrdrífa teaches victory runes for a sword and surf runes for a ship. [[poetic-edda/sigrdrifumal/6]] [[poetic-edda/sigrdrifumal/10]] She does not say what they looked like. Combining runes by their meanings into a personal sign is largely a modern practice, and the formulas here were composed for Runestead.
+  The poems do speak of runes carved for a purpose: Sigrdrífa teaches victory runes for a sword and surf runes for a ship. [[poetic-edda/sigrdrifumal/6]] [[poetic-edda/sigrdrifumal/10]] She names Týr and Nauðr, but describes no combined sign. [[poetic-edda/sigrdrifumal/7]] Combining runes by their meanings into a personal sign is largely a modern practice, and the formulas here were composed for Runestead.
 formulas:
   - id: safe-journey
     name: Safe journey

@@ -3,7 +3,7 @@ norse:
   provenance: attested
   method:
     - "The Icelandic year had two halves, summer and winter, and was counted in whole weeks, so each month always starts on the same weekday. Summer begins on the Thursday from 19 to 25 April, the first day of Harpa."
-    - "All twelve months have 30 days. Four added nights at midsummer make up 52 weeks, and every five or six years a leap week keeps the calendar in step with the sun. The moon plays no part."
+    - "All twelve months have 30 days. Four added nights in July, halfway through the summer, make up 52 weeks, and every five or six years a leap week keeps the calendar in step with the sun. The moon plays no part."
     - "The system goes back to the tenth century. Runestead follows the rules that the Icelandic almanac uses today, for every year. Month names varied, and some are recorded only after the Middle Ages."
   source: "Svante Janson, “The Icelandic calendar” (2011); Íslendingabók 4; Skáldskaparmál"
   months:
@@ -58,7 +58,7 @@ norse:
     - name: Gói
       meaning: Late winter
       emblem: snowing
-      description: In Orkneyinga saga, Gói is the daughter of Þorri, who vanishes during his feast. Snorri says that the Swedes held their great sacrifice at Uppsala in this month.
+      description: In Orkneyinga saga, Gói is the daughter of Þorri, who vanishes during his feast. Snorri says that the Swedes held their great sacrifice at Uppsala in this month. What the name means is not known for certain.
     - name: Einmánuðr
       meaning: One-month
       emblem: drakkar
@@ -124,7 +124,7 @@ anglosaxon:
     - name: Ærra Gēola
       meaning: Before Yule
       emblem: pine-tree
-      description: The month that leads to the shortest day. Bede says that the year began on 25 December, with a night of ceremonies called Mothers’ Night.
+      description: The month that leads to the shortest day. Bede says that the year began on 25 December, with Mothers’ Night, and suspects that it was named for ceremonies held through the night.
 
 celtic:
   title: The Coligny months
@@ -162,7 +162,7 @@ celtic:
     - name: Giamonios
       meaning: Seventh month
       emblem: sprout
-      description: The second half of the year opens here, opposite Samonios. The name contains the Gaulish word for winter, which this convention takes as “winter’s end”.
+      description: The second half of the year opens here, opposite Samonios. The name contains the Gaulish word for winter. If the year began in autumn, it may mean “winter’s end”.
     - name: Simivisonnios
       meaning: Eighth month
       emblem: sunrise
@@ -186,4 +186,4 @@ celtic:
     - name: Intercalary
       meaning: Added month
       emblem: sundial
-      description: Twelve moons fall eleven days short of a year, so the tablet adds a month every two and a half years. This convention puts it at the end of any year with thirteen new moons.
+      description: Twelve moons fall eleven days short of a year, so the tablet adds a month every two and a half years. Runestead puts it at the end of any year with thirteen new moons.

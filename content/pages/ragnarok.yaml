@@ -3,12 +3,12 @@ provenance: attested
 subtitle: The doom of the gods
 linkedIds: [fenrir, naglfar, heimdallr, gjallarhorn, vigridr, surtr]
 prelude: |
-  Three winters come with no summer between them. A wolf swallows the sun, every fetter snaps and Fenrir runs free, while the sea floods in and lifts the ship Naglfar. [[prose-edda/gylfaginning/51/4]] Heimdallr blows Gjallarhorn, and the gods ride out to the plain of Vígríðr. [[prose-edda/gylfaginning/51/10]]
+  Three winters come with no summer between them. [[prose-edda/gylfaginning/51/2]] A wolf swallows the sun, every fetter snaps and Fenrir runs free, while the sea floods in and lifts the ship Naglfar. [[prose-edda/gylfaginning/51/4]] [[prose-edda/gylfaginning/51/5]] The enemies of the gods gather on the plain of Vígríðr. [[prose-edda/gylfaginning/51/8]] Heimdallr blows Gjallarhorn, and the gods go out to meet them. [[prose-edda/gylfaginning/51/9]] [[prose-edda/gylfaginning/51/10]]
 duels:
   - god: { entryId: odin, fate: falls }
     foe: { entryId: fenrir, fate: wins }
     outcome: Óðinn rides first, with his spear and gold helmet, and the wolf swallows him.
-    passageIds: [poetic-edda/voluspa/53, poetic-edda/vafthrudnismal/53]
+    passageIds: [poetic-edda/voluspa/53, poetic-edda/vafthrudnismal/53, prose-edda/gylfaginning/51/10]
   - god: { entryId: vidarr, fate: wins }
     foe: { entryId: fenrir, fate: falls }
     outcome: Víðarr avenges his father. In Völuspá he stabs the wolf to the heart; elsewhere he tears its jaws apart.
@@ -30,10 +30,10 @@ duels:
     outcome: The watchman of the gods and Loki kill each other. This duel, too, is Snorri’s alone.
     passageIds: [prose-edda/gylfaginning/51/13]
 aftermath: |
-  Surtr flings fire over the whole world. [[prose-edda/gylfaginning/51/13]] The stars vanish and the land sinks into the sea. [[poetic-edda/voluspa/57]] Then the earth rises a second time, green, and the fields bear without being sown. [[poetic-edda/voluspa/59]] [[poetic-edda/voluspa/62]] The gods who are left meet on Iðavöllr, and find their golden gaming pieces in the grass. [[prose-edda/gylfaginning/53/3]]
+  Surtr flings fire over the whole world. [[prose-edda/gylfaginning/51/13]] The stars vanish and the land sinks into the sea. [[poetic-edda/voluspa/57]] Then the earth rises a second time, green, and the fields bear without being sown. [[poetic-edda/voluspa/59]] [[poetic-edda/voluspa/62]] The gods who are left meet on Iðavöllr, and find their golden gaming pieces in the grass. [[poetic-edda/voluspa/60]] [[poetic-edda/voluspa/61]]
 survivorGroups:
   - entryIds: [vidarr, vali]
-    text: Óðinn’s two sons are harmed by neither the sea nor the fire.
+    text: These two sons of Óðinn are harmed by neither the sea nor the fire.
     passageIds: [prose-edda/gylfaginning/53/2]
   - entryIds: [modi, magni]
     text: Þórr’s sons inherit Mjölnir.

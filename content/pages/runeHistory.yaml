@@ -1,6 +1,6 @@
 timeline:
   title: Nineteen centuries
-  introduction: Runes were an everyday alphabet for over a thousand years, and changed as speech did.
+  introduction: Runes were a working alphabet for over a thousand years, and changed as speech did.
   note: Dates are approximate. For more, see Michael Barnes, Runes, a Handbook, and R. I. Page, An Introduction to English Runes.
   items:
     - date: 2nd century
@@ -154,7 +154,7 @@ inscriptions:
       runes: ᛣᚱᛁᛋᛏ᛫ᚹᚫᛋ᛫ᚩᚾ᛫ᚱᚩᛞᛁ
       transliteration: krist wæs on rodi
       meaning: Christ was on the cross.
-      note: The cross itself is speaking, in verses that appear again in the Old English poem The Dream of the Rood.
+      note: The cross itself is speaking, in verses that appear again in the Old English poem The Dream of the Rood. Some scholars think that the runes were added after the cross was raised.
     - title: The Rök stone
       origin: Östergötland, Sweden, about 800
       emblem: menhir
