@@ -66,7 +66,7 @@ export const IRREGULAR_GENITIVES = {
   },
 };
 
-export const IRREGULAR_EXPLANATION = 'This name has a form of its own, which no rule predicts.';
+export const IRREGULAR_EXPLANATION = 'This name has a form that its ending alone does not predict.';
 
 // Modern Icelandic writes Old Norse -r as -ur. The pattern spares names such as Arthur.
 export const ICELANDIC_ENDING =
@@ -106,7 +106,8 @@ const FATHER_RULES = [
   },
   {
     // One plain vowel marks an English name such as Bill or Glenn, whose double letter is not an ending.
-    pattern: /^(?=.*[^ -~]|(?:qu|[^aeiouyq])*[aeiouy].*[aeiouy])(.*([lnr]))\2$/i,
+    // The negative lookahead excludes -finn (Old Norse -finnr), whose nn belongs to the stem.
+    pattern: /^(?!.*finn$)(?=.*[^ -~]|(?:qu|[^aeiouyq])*[aeiouy].*[aeiouy])(.*([lnr]))\2$/i,
     replacement: '$1s',
     explanation: 'The last of the doubled letters is only an ending, so -s replaces it.',
   },
@@ -151,7 +152,7 @@ const MOTHER_RULES = [
   {
     pattern: /([b-df-hj-np-tv-xzþð]|vé)$/i,
     replacement: '$1ar',
-    explanation: 'Most women’s names add -ar.',
+    explanation: 'Most women’s names that do not end in -a add -ar.',
   },
 ];
 
@@ -161,7 +162,7 @@ const FALLBACK_RULES = [
     // A vowel must remain, or Leo would become "Ls".
     pattern: /([aeiouyà-ÿ].*[^aeou]|[iy])[aeou]+$/i,
     replacement: '$1s',
-    explanation: 'Old Norse has no rule for this name, so it drops its last vowel and adds -s.',
+    explanation: 'No usual Old Norse ending fits, so Runestead drops the last vowel and adds -s.',
   },
   { pattern: /$/, replacement: 's', explanation: 'The name simply adds -s.' },
 ];
