@@ -27,7 +27,7 @@ export const RUNE_SCRIPTS = {
     shortName: 'Ogham',
     sample: '᚛ᚑᚌᚐᚋ᚜',
     color: 'celtic',
-    summary: 'Not runes, but the early Irish alphabet, cut up the edge of a standing stone.',
+    summary: 'Not runes, but the early Irish alphabet, carved along the edge of a standing stone.',
   },
 };
 

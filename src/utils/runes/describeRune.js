@@ -1,4 +1,11 @@
 import { AETT_ORDINALS } from '../../constants/runeScripts.js';
+import { normalizeSearchText } from '../search/normalizeSearchText.js';
+
+/** altNames also holds accent-free spellings for search, which are not names of their own. */
+function listDistinctAltNames({ name, altNames }) {
+  const spellings = [name, ...altNames].map(normalizeSearchText);
+  return altNames.filter((_, index) => spellings.indexOf(spellings[index + 1]) === index + 1);
+}
 
 export function listRuneFacts(rune) {
   return [
@@ -8,7 +15,7 @@ export function listRuneFacts(rune) {
     rune.aett
       ? { label: 'Ætt', value: `${rune.group}, the ${AETT_ORDINALS[rune.aett - 1]} of three` }
       : { label: 'Group', value: rune.group },
-    { label: 'Also called', value: rune.altNames.join(', ') },
+    { label: 'Also called', value: listDistinctAltNames(rune).join(', ') },
   ];
 }
 

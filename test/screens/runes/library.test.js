@@ -83,3 +83,12 @@ test('starts a note about the rune', async () => {
 
   expect(await screen.findByRole('button', { name: 'Written about Fehu' })).toBeVisible();
 });
+
+test('leaves accent-free respellings out of a rune’s other names', async () => {
+  await openRuneSegment('Library');
+  await selectOption('Younger');
+
+  await pressButton(/^Óss,/);
+
+  expect(screen.getByText('Áss')).toBeVisible();
+});
