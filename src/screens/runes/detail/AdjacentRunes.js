@@ -16,11 +16,11 @@ function AdjacentRune({ rune, isNext = false, onSelect }) {
       style={[styles.card, isNext && styles.nextCard]}
     >
       <RuneGlyph glyph={rune.glyph} size={30} color={RUNE_SCRIPTS[rune.script].color} />
-      <View style={styles.text}>
+      <View>
         <AppText isCompact preset="overline" color="textSecondary" align={align}>
           {direction}
         </AppText>
-        <AppText isCompact adjustsFontSizeToFit numberOfLines={1} preset="cardTitle" align={align}>
+        <AppText isCompact preset="cardTitle" align={align}>
           {rune.name}
         </AppText>
       </View>
@@ -38,14 +38,14 @@ export function AdjacentRunes({ rune, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.small },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
   card: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '46%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tiny,
     padding: SPACING.medium,
   },
   nextCard: { flexDirection: 'row-reverse' },
-  text: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { TextField } from '../../../components/TextField.js';
 import { SPACING } from '../../../constants/theme.js';
-import { TEXT_PRESETS } from '../../../constants/typography.js';
 import { useServices } from '../../../utils/hooks/useRuntime.js';
 import { pickName } from '../../../utils/names/nameEntries.js';
 import { ICON_ACTION_STYLE } from '../ActionRow.js';
@@ -12,7 +12,6 @@ import { ICON_ACTION_STYLE } from '../ActionRow.js';
 /** roleName is the form field whose value decides between men's and women's names. */
 export function NameField({ form, name, roleName, label, placeholder, nameEntries }) {
   const { random } = useServices();
-  const labelHeight = TEXT_PRESETS.label.lineHeight * useWindowDimensions().fontScale;
   const { field, fieldState } = useController({ control: form.control, name });
 
   function suggestName() {
@@ -41,15 +40,21 @@ export function NameField({ form, name, roleName, label, placeholder, nameEntrie
         onBlur={field.onBlur}
         style={styles.field}
       />
-      <IconButton
-        label={`Suggest a ${label.toLowerCase()}`}
-        icon="dice-outline"
-        color="accent"
-        background="surfaceRaised"
-        isDisabled={nameEntries.length === 0}
-        onPress={suggestName}
-        style={[ICON_ACTION_STYLE, { marginTop: labelHeight + 6 }]}
-      />
+      <View style={styles.suggestion}>
+        {/* A blank line as tall as the field's label keeps the button level with the input. */}
+        <AppText aria-hidden preset="label">
+          {'\u00a0'}
+        </AppText>
+        <IconButton
+          label={`Suggest a ${label.toLowerCase()}`}
+          icon="dice-outline"
+          color="accent"
+          background="surfaceRaised"
+          isDisabled={nameEntries.length === 0}
+          onPress={suggestName}
+          style={ICON_ACTION_STYLE}
+        />
+      </View>
     </View>
   );
 }
@@ -57,4 +62,5 @@ export function NameField({ form, name, roleName, label, placeholder, nameEntrie
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.small },
   field: { flex: 1 },
+  suggestion: { gap: 6 },
 });
