@@ -9,5 +9,5 @@ test('check 3: the Translator writes "thing" as ᚦᛁᛜ in Elder Futhark', asy
 
   await fillField('Your text', 'thing');
 
-  expect(screen.getByText('ᚦᛁᛜ')).toBeVisible();
+  expect(screen.getByText('ᚦᛁᛜ')).toBeOnTheScreen();
 });

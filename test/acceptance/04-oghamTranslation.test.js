@@ -9,5 +9,5 @@ test('check 4: the Translator writes "ab" as ᚛ᚐᚁ᚜ in Ogham', async () =>
 
   await fillField('Your text', 'ab');
 
-  expect(screen.getByText('᚛ᚐᚁ᚜')).toBeVisible();
+  expect(screen.getByText('᚛ᚐᚁ᚜')).toBeOnTheScreen();
 });

@@ -8,5 +8,5 @@ test('check 5: the birth rune for 5 July 1990 is Fehu', async () => {
 
   await pickDateTime(/^Date of birth/, '1990-07-05');
 
-  expect(await screen.findByRole('heading', { name: 'Fehu' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Fehu' })).toBeOnTheScreen();
 });

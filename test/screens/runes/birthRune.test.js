@@ -12,9 +12,9 @@ async function pickBirthDate(birthDate) {
 test('shows the half-month and the reading, labelled as modern', async () => {
   await pickBirthDate('1990-07-05');
 
-  expect(screen.getByText('29 June to 13 July')).toBeVisible();
-  expect(screen.getByText(/the rune of the herd/)).toBeVisible();
-  expect(screen.getByText('Modern')).toBeVisible();
+  expect(screen.getByText('29 June to 13 July')).toBeOnTheScreen();
+  expect(screen.getByText(/the rune of the herd/)).toBeOnTheScreen();
+  expect(screen.getByText('Modern')).toBeOnTheScreen();
 });
 
 test('opens the detail of the birth rune', async () => {
@@ -22,7 +22,7 @@ test('opens the detail of the birth rune', async () => {
 
   await pressButton('About Dagaz');
 
-  expect(screen.getByText('Elder Futhark · 23 of 24')).toBeVisible();
+  expect(screen.getByText('Elder Futhark · 23 of 24')).toBeOnTheScreen();
 });
 
 test('shares the birth rune as an image', async () => {

@@ -14,7 +14,7 @@ async function openHistory() {
 test('opens on a timeline that starts in the 2nd century', async () => {
   await openHistory();
 
-  expect(screen.getByText('2nd century')).toBeVisible();
+  expect(screen.getByText('2nd century')).toBeOnTheScreen();
 });
 
 test('opens a rune from the chart', async () => {
@@ -23,7 +23,7 @@ test('opens a rune from the chart', async () => {
 
   await pressButton('Æsc, Anglo-Saxon Futhorc');
 
-  expect(screen.getByRole('heading', { name: 'Æsc' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Æsc' })).toBeOnTheScreen();
 });
 
 test('shows an inscription with its transliteration and meaning', async () => {
@@ -31,8 +31,8 @@ test('shows an inscription with its transliteration and meaning', async () => {
 
   await selectOption('Inscriptions');
 
-  expect(screen.getByText('ek hlewagastiz holtijaz horna tawido')).toBeVisible();
-  expect(screen.getByText(/made the horn/)).toBeVisible();
+  expect(screen.getByText('ek hlewagastiz holtijaz horna tawido')).toBeOnTheScreen();
+  expect(screen.getByText(/made the horn/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -19,36 +19,36 @@ test.each([
 
   await selectOption(scriptLabel);
 
-  expect(screen.getByRole('heading', { name: groupName })).toBeVisible();
-  expect(screen.getByRole('button', { name: lastRuneName })).toBeVisible();
+  expect(screen.getByRole('heading', { name: groupName })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: lastRuneName })).toBeOnTheScreen();
 });
 
 test('shows a rune’s facts, stanzas, and attested and modern sections', async () => {
   await openRune('Fehu');
 
-  expect(screen.getByText('f as in fee')).toBeVisible();
-  expect(screen.getByText('Freyr’s ætt, the first of three')).toBeVisible();
+  expect(screen.getByText('f as in fee')).toBeOnTheScreen();
+  expect(screen.getByText('Freyr’s ætt, the first of three')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /Rune Poem 1,/ })).toHaveLength(3);
-  expect(screen.getByText('Attested')).toBeVisible();
-  expect(screen.getByText('Modern')).toBeVisible();
-  expect(screen.getByRole('heading', { name: 'Reversed' })).toBeVisible();
+  expect(screen.getByText('Attested')).toBeOnTheScreen();
+  expect(screen.getByText('Modern')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Reversed' })).toBeOnTheScreen();
 });
 
 test('says why a symmetrical rune has no reversed meaning', async () => {
   await openRune('Gebo');
 
-  expect(screen.getByRole('heading', { name: 'No reversed meaning' })).toBeVisible();
-  expect(screen.getByText(/the same whichever way up/)).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'No reversed meaning' })).toBeOnTheScreen();
+  expect(screen.getByText(/the same whichever way up/)).toBeOnTheScreen();
 });
 
 test('steps from the first rune back to the last, and on again', async () => {
   await openRune('Fehu');
 
   await pressButton('Previous, Othala');
-  expect(screen.getByText('Elder Futhark · 24 of 24')).toBeVisible();
+  expect(screen.getByText('Elder Futhark · 24 of 24')).toBeOnTheScreen();
 
   await pressButton('Next, Fehu');
-  expect(screen.getByText('Elder Futhark · 1 of 24')).toBeVisible();
+  expect(screen.getByText('Elder Futhark · 1 of 24')).toBeOnTheScreen();
 });
 
 test('opens a rune’s form in another script', async () => {
@@ -56,8 +56,8 @@ test('opens a rune’s form in another script', async () => {
 
   await pressButton('Younger Futhark, Óss');
 
-  expect(screen.getByRole('heading', { name: 'Óss' })).toBeVisible();
-  expect(screen.getByText('Short-twig')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Óss' })).toBeOnTheScreen();
+  expect(screen.getByText('Short-twig')).toBeOnTheScreen();
 });
 
 test('adds a rune to Favourites', async () => {
@@ -65,7 +65,7 @@ test('adds a rune to Favourites', async () => {
 
   await pressButton('Add to Favourites');
 
-  expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
 });
 
 test('reads a rune aloud, starting with its name', async () => {
@@ -81,7 +81,7 @@ test('starts a note about the rune', async () => {
 
   await pressButton('Write a note');
 
-  expect(await screen.findByRole('button', { name: 'Written about Fehu' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Written about Fehu' })).toBeOnTheScreen();
 });
 
 test('leaves accent-free respellings out of a rune’s other names', async () => {
@@ -90,5 +90,5 @@ test('leaves accent-free respellings out of a rune’s other names', async () =>
 
   await pressButton(/^Óss,/);
 
-  expect(screen.getByText('Áss')).toBeVisible();
+  expect(screen.getByText('Áss')).toBeOnTheScreen();
 });

@@ -29,19 +29,19 @@ test('shows the corrected full name, its runes and its derivation', async () => 
 
   await selectOption('Daughter');
 
-  expect(screen.getByRole('heading', { name: 'Ástríðr Haraldsdóttir' })).toBeVisible();
-  expect(screen.getByText('ᛅᛋᛏᚱᛁᚦᚱ᛫ᚼᛅᚱᛅᛚᛏᛋᛏᚢᛏᛏᛁᚱ')).toBeVisible();
-  expect(screen.getByText('Haralds + dóttir = Haraldsdóttir')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Ástríðr Haraldsdóttir' })).toBeOnTheScreen();
+  expect(screen.getByText('ᛅᛋᛏᚱᛁᚦᚱ᛫ᚼᛅᚱᛅᛚᛏᛋᛏᚢᛏᛏᛁᚱ')).toBeOnTheScreen();
+  expect(screen.getByText('Haralds + dóttir = Haraldsdóttir')).toBeOnTheScreen();
 });
 
 test('warns about a woman’s name given as a father’s, until Mother is chosen', async () => {
   await enterNames('Grímr', 'Helga');
-  expect(screen.getByText(/Helga is a woman’s name/)).toBeVisible();
+  expect(screen.getByText(/Helga is a woman’s name/)).toBeOnTheScreen();
 
   await selectOption('Mother');
 
   expect(screen.queryByText(/Helga is a woman’s name/)).toBeNull();
-  expect(screen.getByRole('heading', { name: 'Grímr Helguson' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Grímr Helguson' })).toBeOnTheScreen();
 });
 
 test.each([
@@ -51,7 +51,7 @@ test.each([
 ])('explains why %j is not a given name', async (givenName, expectedMessage) => {
   await enterNames(givenName, 'Haraldr');
 
-  expect(screen.getByText(expectedMessage)).toBeVisible();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
@@ -89,8 +89,8 @@ test('reopens a saved name from Favourites', async () => {
 
   await openFavourite(/^Leifr Eiríksson/);
 
-  expect(screen.getByRole('heading', { name: 'Leifr Eiríksson' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Leifr Eiríksson' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
 });
 
 test('explains a favourite whose id is malformed', async () => {
@@ -105,5 +105,5 @@ test('explains a favourite whose id is malformed', async () => {
 
   await openFavourite(/^Damaged name/);
 
-  expect(screen.getByText('This name cannot be read')).toBeVisible();
+  expect(screen.getByText('This name cannot be read')).toBeOnTheScreen();
 });

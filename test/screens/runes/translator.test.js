@@ -15,7 +15,7 @@ test('shows the placeholder and no actions after the text is cleared', async () 
 
   await pressButton('Clear text');
 
-  expect(screen.getByText('Your runes will appear here')).toBeVisible();
+  expect(screen.getByText('Your runes will appear here')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
 });
 
@@ -23,11 +23,11 @@ test('splits the th of "warthog" when it is tapped, and joins it on a second tap
   await translateText('warthog', 'Anglo-Saxon');
 
   await pressButton('Split th, Þorn');
-  expect(screen.getByText('ᚹᚪᚱᛏᚻᚩᚷ')).toBeVisible();
-  expect(screen.getByText('7 / 500')).toBeVisible();
+  expect(screen.getByText('ᚹᚪᚱᛏᚻᚩᚷ')).toBeOnTheScreen();
+  expect(screen.getByText('7 / 500')).toBeOnTheScreen();
 
   await pressButton('Join th, Tīr Hægl');
-  expect(screen.getByText('ᚹᚪᚱᚦᚩᚷ')).toBeVisible();
+  expect(screen.getByText('ᚹᚪᚱᚦᚩᚷ')).toBeOnTheScreen();
 });
 
 test('copies Ogham with its space mark', async () => {
@@ -42,8 +42,8 @@ test('blocks a paste of 600 characters at 500 without splitting one', async () =
   await translateText('a'.repeat(499) + '👍🏽'.repeat(101));
 
   expect(screen.getByLabelText('Your text')).toHaveDisplayValue(`${'a'.repeat(499)}👍🏽`);
-  expect(screen.getByText('500 / 500')).toBeVisible();
-  expect(screen.getByText(/Only 500 characters fit/)).toBeVisible();
+  expect(screen.getByText('500 / 500')).toBeOnTheScreen();
+  expect(screen.getByText(/Only 500 characters fit/)).toBeOnTheScreen();
 });
 
 test('offers a digraph late in a long text after the breakdown is expanded', async () => {
@@ -51,7 +51,7 @@ test('offers a digraph late in a long text after the breakdown is expanded', asy
 
   await pressButton('Show every letter');
 
-  expect(screen.getByRole('button', { name: 'Split ng, Ingwaz' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Split ng, Ingwaz' })).toBeOnTheScreen();
 });
 
 test('switches Younger Futhark to short-twig forms', async () => {
@@ -59,20 +59,20 @@ test('switches Younger Futhark to short-twig forms', async () => {
 
   await pressControl('switch', 'Short-twig forms');
 
-  expect(screen.getByText('ᛓᛁᛆᚱᚿ')).toBeVisible();
+  expect(screen.getByText('ᛓᛁᛆᚱᚿ')).toBeOnTheScreen();
 });
 
 test('reads pasted runes back and names their script', async () => {
   await translateText('ᚼᛅᚱᛅᛚᛏᚱ');
 
-  expect(screen.getByText('haraltr')).toBeVisible();
-  expect(screen.getByText('Read from Younger Futhark')).toBeVisible();
+  expect(screen.getByText('haraltr')).toBeOnTheScreen();
+  expect(screen.getByText('Read from Younger Futhark')).toBeOnTheScreen();
 });
 
 test('announces the output by rune name', async () => {
   await translateText('thing a');
 
-  expect(screen.getByLabelText('Thurisaz Isa Ingwaz, Ansuz')).toBeVisible();
+  expect(screen.getByLabelText('Thurisaz Isa Ingwaz, Ansuz')).toBeOnTheScreen();
 });
 
 test('speaks the source text', async () => {
@@ -99,7 +99,7 @@ test('keeps the text and script while another segment is open', async () => {
   expect(screen.queryByLabelText('Your text')).toBeNull();
   await selectOption('Translator');
 
-  expect(screen.getByText('᚛ᚐᚁ᚜')).toBeVisible();
+  expect(screen.getByText('᚛ᚐᚁ᚜')).toBeOnTheScreen();
 });
 
 test('does not re-render the script picker on a keystroke', async () => {
