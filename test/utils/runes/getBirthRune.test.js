@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getBirthRune } from '../../../src/utils/runes/getBirthRune.js';
+import { localDateArbitrary } from '../../support/calendarData.js';
 import { readFixtureRows } from '../../support/readFixtureRows.js';
 
 const HALF_MONTH_ROWS = readFixtureRows('birthRunes').map(([name, startDay, endDay]) => ({
@@ -26,14 +27,8 @@ test('describes the half-month that crosses New Year', () => {
 });
 
 test('gives every day the one rune whose half-month contains it', () => {
-  const dateArbitrary = fc.date({
-    min: new Date('1900-01-01'),
-    max: new Date('2100-12-31'),
-    noInvalidDate: true,
-  });
   fc.assert(
-    fc.property(dateArbitrary, (date) => {
-      const birthDate = date.toISOString().slice(0, 10);
+    fc.property(localDateArbitrary, (birthDate) => {
       const monthDay = birthDate.slice(5);
       const matchingRows = HALF_MONTH_ROWS.filter(({ startDay, endDay }) =>
         startDay < endDay
