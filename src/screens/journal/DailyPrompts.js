@@ -9,7 +9,7 @@ import { useContentQuery } from '../../utils/hooks/useQuery.js';
 const PROMPT_LABELS = { rune: 'Today’s rune', stanza: 'Today’s stanza' };
 
 /** Starts a note from the rune or the stanza of the day. */
-export function DailyPrompts({ icon, style }) {
+export function DailyPrompts({ style }) {
   const navigation = useNavigation();
   const { data: origins } = useContentQuery(loadDailyOrigins, useLocalDate());
   return (
@@ -18,7 +18,6 @@ export function DailyPrompts({ icon, style }) {
         <Chip
           key={kind}
           label={label}
-          icon={icon}
           accessibilityHint="Starts a journal entry"
           isDisabled={!origins}
           onPress={() => navigation.navigate(ROUTES.noteEditor, { origin: origins[kind] })}

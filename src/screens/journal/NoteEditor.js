@@ -93,5 +93,5 @@ export function NoteEditor({ note, knownTags }) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.tiny },
   title: { minHeight: 44, fontFamily: FONTS.serifBold, fontSize: 28, lineHeight: 36 },
-  body: { flexGrow: 1, minHeight: 180, fontFamily: FONTS.serif },
+  body: { flexGrow: 1, minHeight: 180, marginTop: SPACING.tiny, fontFamily: FONTS.serif },
 });

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ItemSeparator } from '../../components/ItemSeparator.js';
@@ -38,7 +39,12 @@ function ListHeader() {
   return (
     <View style={styles.header}>
       <ExportNotice />
-      <DailyPrompts icon="create-outline" />
+      <View style={styles.promptRow}>
+        <AppText preset="overline" color="accent">
+          Start from
+        </AppText>
+        <DailyPrompts style={styles.prompts} />
+      </View>
     </View>
   );
 }
@@ -62,7 +68,7 @@ export const NoteList = memo(function NoteList({ query, tag, onClearFilters }) {
       <EmptyState
         emblem={EMBLEMS.search}
         title="No matches"
-        message="Try fewer words or another tag. Accents do not matter."
+        message="Try fewer words or another tag."
       >
         <Button label="Show all entries" variant="secondary" onPress={onClearFilters} />
       </EmptyState>
@@ -71,7 +77,6 @@ export const NoteList = memo(function NoteList({ query, tag, onClearFilters }) {
   return (
     <FlashList
       ref={listRef}
-      testID="note-list"
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.note ? 'note' : 'month')}
@@ -96,5 +101,12 @@ export const NoteList = memo(function NoteList({ query, tag, onClearFilters }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.small },
+  promptRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.medium,
+  },
+  prompts: { flexShrink: 1 },
   month: { marginTop: SPACING.small },
 });

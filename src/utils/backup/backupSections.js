@@ -1,3 +1,4 @@
+import { MAX_LAYER_COUNT, MIN_LAYER_COUNT } from '../../constants/bindRune.js';
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import {
   MAX_NOTE_BODY_LENGTH,
@@ -6,8 +7,10 @@ import {
   MAX_TAGS_PER_NOTE,
 } from '../../constants/journal.js';
 import { QUIZ_QUESTION_COUNT, QUIZ_TOPIC_LABELS } from '../../constants/quiz.js';
+import { MAX_REMINDER_OFFSET_DAYS } from '../../constants/reminders.js';
 import { TARGET_ROUTES } from '../../constants/routes.js';
 import { XP_RULES } from '../../constants/xp.js';
+import { isWithinCalendar } from '../calendar/gregorianDates.js';
 import { buildNoteSearchText } from '../journal/noteSearchText.js';
 import {
   BOOLEAN_TYPE,
@@ -15,7 +18,7 @@ import {
   INSTANT_TYPE,
   integerType,
   listType,
-  LOCAL_DATE_TYPE,
+  localDateType,
   nullableType,
   NUMBER_TYPE,
   objectType,
@@ -33,7 +36,10 @@ const TARGET_FIELDS = {
   targetId: REQUIRED_TEXT,
   label: REQUIRED_TEXT,
 };
-const REMINDER_FIELDS = { isReminderOn: BOOLEAN_TYPE, reminderOffsetDays: integerType(0, 7) };
+const REMINDER_FIELDS = {
+  isReminderOn: BOOLEAN_TYPE,
+  reminderOffsetDays: integerType(0, MAX_REMINDER_OFFSET_DAYS),
+};
 const TIMESTAMP_FIELDS = { createdAt: INSTANT_TYPE, updatedAt: INSTANT_TYPE };
 
 const areDistinct = (values) => new Set(values).size === values.length;
@@ -66,7 +72,7 @@ export const BACKUP_SECTIONS = {
       id: REQUIRED_TEXT,
       title: REQUIRED_TEXT,
       description: textType(),
-      startDate: LOCAL_DATE_TYPE,
+      startDate: localDateType(isWithinCalendar),
       time: nullableType(TIME_TYPE),
       repeatsYearly: BOOLEAN_TYPE,
       ...REMINDER_FIELDS,
@@ -82,8 +88,8 @@ export const BACKUP_SECTIONS = {
       layers: listType(
         objectType({ runeId: RUNE_ID, isMirrored: BOOLEAN_TYPE, offset: NUMBER_TYPE }),
         (layers) =>
-          layers.length >= 2 &&
-          layers.length <= 5 &&
+          layers.length >= MIN_LAYER_COUNT &&
+          layers.length <= MAX_LAYER_COUNT &&
           areDistinct(layers.map((layer) => layer.runeId)),
       ),
       ...TIMESTAMP_FIELDS,
@@ -124,7 +130,7 @@ export const BACKUP_SECTIONS = {
       reason: enumType(Object.keys(XP_RULES)),
       refKey: REQUIRED_TEXT,
       points: integerType(0, MAX_AWARD_POINTS),
-      localDate: LOCAL_DATE_TYPE,
+      localDate: localDateType(),
       createdAt: INSTANT_TYPE,
     },
   },

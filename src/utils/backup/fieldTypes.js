@@ -54,6 +54,10 @@ export function enumType(values) {
   return defineType((value) => values.includes(value));
 }
 
+export function localDateType(isInRange = () => true) {
+  return defineType((value) => isExistingDate(value, LOCAL_DATE_PATTERN) && isInRange(value));
+}
+
 export function nullableType({ isValid, encode, decode }) {
   return defineType(
     (value) => value === null || isValid(value),
@@ -77,7 +81,6 @@ export function listType(itemType, isValidList = () => true) {
 
 export const BOOLEAN_TYPE = defineType((value) => typeof value === 'boolean', Number, Boolean);
 export const NUMBER_TYPE = defineType(Number.isFinite);
-export const LOCAL_DATE_TYPE = defineType((value) => isExistingDate(value, LOCAL_DATE_PATTERN));
 export const INSTANT_TYPE = defineType((value) => isExistingDate(value, INSTANT_PATTERN));
 export const TIME_TYPE = defineType(
   (value) => typeof value === 'string' && TIME_PATTERN.test(value),

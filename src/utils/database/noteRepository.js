@@ -99,7 +99,7 @@ export function insertNote(transaction, note, currentTime) {
 export function updateNote(transaction, note, currentTime) {
   return transaction.runAsync(
     `UPDATE note SET title = ?2, body = ?3, tags = ?4, search_text = ?5, updated_at = max(updated_at, ?6)
-     WHERE id = ?1`,
+     WHERE id = ?1 AND (title, body, tags) != (?2, ?3, ?4)`,
     getEditableValues(note, currentTime),
   );
 }

@@ -1,24 +1,19 @@
 const HIGH_SURROGATE_AT_END = /[\ud800-\udbff]$/;
-const LOW_SURROGATE_AT_START = /^[\udc00-\udfff]/;
 
-/** The unchanged text after the edit. The unchanged text before it is matched first, as a paste at the end expects. */
+function getCommonPrefixLength(firstItems, secondItems) {
+  const mismatchIndex = firstItems.findIndex((item, index) => item !== secondItems[index]);
+  return mismatchIndex === -1 ? firstItems.length : mismatchIndex;
+}
+
+/** The text that follows the edit. The prefix is matched first, since most pastes are at the end. */
 function getUnchangedSuffix(previousText, editedText) {
-  let prefixLength = 0;
-  while (
-    prefixLength < previousText.length &&
-    previousText[prefixLength] === editedText[prefixLength]
-  ) {
-    prefixLength += 1;
-  }
-  let suffixStart = previousText.length;
-  const lengthChange = editedText.length - previousText.length;
-  while (
-    suffixStart > prefixLength &&
-    previousText[suffixStart - 1] === editedText[suffixStart - 1 + lengthChange]
-  ) {
-    suffixStart -= 1;
-  }
-  return previousText.slice(suffixStart).replace(LOW_SURROGATE_AT_START, '');
+  const previousCodePoints = [...previousText];
+  const editedCodePoints = [...editedText];
+  const remainder = previousCodePoints.slice(
+    getCommonPrefixLength(previousCodePoints, editedCodePoints),
+  );
+  const suffixLength = getCommonPrefixLength([...remainder].reverse(), editedCodePoints.reverse());
+  return remainder.slice(remainder.length - suffixLength).join('');
 }
 
 /**

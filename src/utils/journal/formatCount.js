@@ -1,5 +1,5 @@
 export function formatNumber(value) {
-  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+  return value.toLocaleString('en-GB');
 }
 
 /** formatCount(1200, 'entry', 'entries') is "1,200 entries". */
