@@ -59,3 +59,16 @@ testInBrowser('an export restores the journal after an erase', async (page) => {
   await page.reload();
   await assertNoteIsStored(page);
 });
+
+testInBrowser('typing continues after the quoted stanza', async (page) => {
+  await openTab(page, 'Journal');
+  await pressButton(page, 'Today’s stanza');
+  await waitForText(page, 'Written about');
+
+  await page.keyboard.type('True enough');
+
+  assert.match(
+    await page.getByRole('textbox', { name: 'Entry text' }).inputValue(),
+    /^“.+”\n\nTrue enough$/s,
+  );
+});

@@ -1,5 +1,6 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { SearchField } from '../../components/SearchField.js';
 import { MAX_QUERY_LENGTH } from '../../constants/search.js';
@@ -34,11 +35,14 @@ export function NoteBrowser() {
         />
         {tags?.length > 0 && <TagFilter tags={tags} selectedTag={tag} onSelect={setChosenTag} />}
       </View>
-      <NoteList query={deferredQuery} tag={tag} onClearFilters={clearFilters} />
+      <KeyboardAvoidingView behavior="padding" style={styles.list}>
+        <NoteList query={deferredQuery} tag={tag} onClearFilters={clearFilters} />
+      </KeyboardAvoidingView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   filters: { gap: SPACING.tiny, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.tiny },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +15,10 @@ export function NoteTextField({ control, name, onEdit, style, ...inputProps }) {
   const {
     field: { ref, value, onChange },
   } = useController({ control, name });
+  // Writing starts after a prefilled quote. From the first focus, the input owns its selection.
+  const [initialSelection, setInitialSelection] = useState(
+    inputProps.autoFocus ? { start: value.length, end: value.length } : undefined,
+  );
 
   function changeText(inputText) {
     const editedText = isSingleParagraph ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
@@ -29,6 +34,8 @@ export function NoteTextField({ control, name, onEdit, style, ...inputProps }) {
       scrollEnabled={false}
       label={label}
       value={value}
+      selection={initialSelection}
+      onFocus={() => setInitialSelection(undefined)}
       onChangeText={changeText}
       style={[styles.input, style]}
       {...inputProps}
