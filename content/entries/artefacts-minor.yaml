@@ -21,7 +21,7 @@
   tradition: norse
   provenance: attested
   title: Dáinsleif
-  emblem: dripping-sword
+  emblem: pointy-sword
   summary: The sword that must kill whenever it is drawn
   origin: Made by the dwarves
   linkedIds: [dwarves, hildr]

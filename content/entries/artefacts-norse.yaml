@@ -8,7 +8,7 @@
   englishName: Mjolnir
   altNames: [Mjöllnir, Mjollnir, Thor’s Hammer]
   pronunciation: MYURL-neer
-  emblem: flat-hammer
+  emblem: hammer-drop
   summary: Þórr’s hammer, which kills giants and hallows brides and the dead
   role: Weapon and instrument of blessing
   position: Judged by the gods the best of all their treasures

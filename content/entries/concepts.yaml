@@ -54,7 +54,7 @@
   provenance: attested
   title: The Æsir–Vanir war
   altNames: [Aesir-Vanir war, War of the gods, First war]
-  emblem: thrown-spear
+  emblem: spears
   summary: The first war in the world, which ended with two families of gods joined
   linkedIds: [aesir, vanir, gullveig, kvasir, njordr, haenir, mimir]
   body: |
@@ -120,7 +120,7 @@
   provenance: attested
   title: The afterlife
   altNames: [Death, Life after death, Realms of the dead]
-  emblem: grave-flowers
+  emblem: tumulus
   summary: Valhöll was only one of many places where the dead might go
   linkedIds: [valholl, folkvangr, hel-realm, ran, gimle, nastrond, draugar, ship-burial]
   body: |
@@ -290,7 +290,7 @@
   provenance: attested
   title: Ship burial
   altNames: [Viking funeral, Boat grave, Oseberg, Sutton Hoo]
-  emblem: ship-bow
+  emblem: drakkar
   summary: Sending off the great dead in a ship, under a mound or in flames
   linkedIds: [hringhorni, scyld, afterlife, longships]
   body: |
@@ -363,7 +363,7 @@
   provenance: attested
   title: Kennings
   altNames: [Kenning, Heiti]
-  emblem: bowen-knot
+  emblem: knot
   summary: Small riddles of poetry, in which a ship is the horse of the sea
   linkedIds: [skalds, eddas, mead-of-poetry, sif]
   body: |

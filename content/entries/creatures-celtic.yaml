@@ -152,7 +152,7 @@
   title: Merrow
   altNames: [Murúch, Irish mermaid]
   pronunciation: MERR-oh
-  emblem: mermaid
+  emblem: scallop
   summary: The Irish mermaid, who cannot go home without her cap
   role: People of the sea
   linkedIds: [selkie, aos-si, manannan]
@@ -282,7 +282,7 @@
   provenance: attested
   title: Birds of Rhiannon
   altNames: [Adar Rhiannon]
-  emblem: sparrow
+  emblem: dove
   summary: Three birds whose song wakes the dead and lulls the living to sleep
   role: Singers from the Otherworld
   linkedIds: [rhiannon, bran-the-blessed, branwen, culhwch]

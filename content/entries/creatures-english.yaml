@@ -63,7 +63,7 @@
   title: Nicor
   altNames: [Nicoras, Knucker, Nicker]
   pronunciation: NICK-or
-  emblem: sea-creature
+  emblem: sea-serpent
   summary: The Old English water monster of seas and haunted pools
   role: Danger to swimmers and sailors
   linkedIds: [beowulf, grendels-mother, kelpie]
@@ -99,7 +99,7 @@
   englishName: Ettins
   altNames: [Eoten, Ettin, Entas, English giants]
   pronunciation: EH-oh-teh-nas
-  emblem: giant
+  emblem: rock-golem
   summary: The giants of Old English poetry, kin to the Norse jötnar
   role: Ancient enemies, makers of old swords
   origin: Descended from Cain, according to Beowulf
@@ -136,7 +136,7 @@
   englishName: Mare
   altNames: [Maere, Mara, Nightmare]
   pronunciation: MAH-reh
-  emblem: night-sleep
+  emblem: night-vision
   summary: The spirit that rides sleepers, and the “mare” in nightmare
   role: Oppressor of sleepers
   linkedIds: [aelfe, seidr]

@@ -1013,7 +1013,7 @@
   title: Giants
   altNames: [Jötnar, Jötunn, Jotun, Jotnar, Þursar, Thurs, Ettins]
   pronunciation: YURT-nar (Old Norse jötnar)
-  emblem: giant
+  emblem: rock-golem
   summary: The oldest beings, the gods’ enemies and also their kin
   role: Rivals, ancestors and brides of the gods
   position: Older than the gods and the world
@@ -1172,7 +1172,7 @@
   title: Draugar
   altNames: [Draugr, Draug, Haugbúi, Aptrganga, Revenants, Undead]
   pronunciation: DROY-gar
-  emblem: raise-zombie
+  emblem: tumulus
   summary: The walking dead of the sagas, solid and terribly strong
   role: Revenants, guardians of burial mounds
   hall: Graves and burial mounds

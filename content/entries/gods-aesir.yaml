@@ -524,7 +524,7 @@
   provenance: attested
   title: Búri
   englishName: Buri
-  emblem: iceberg
+  emblem: ice-bolt
   summary: Forefather of the gods, licked out of the salty rime by a cow
   role: First ancestor of the gods
   kin:
@@ -610,7 +610,7 @@
   tradition: norse
   provenance: attested
   title: Meili
-  emblem: footsteps
+  emblem: trail
   summary: A brother of Þórr, known only by name
   role: Brother of Þórr
   kin:

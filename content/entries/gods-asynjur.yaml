@@ -72,7 +72,7 @@
   englishName: Skadi
   altNames: [Skathi, Skade, Öndurdís]
   pronunciation: SKAH-thee (th as in “this”)
-  emblem: skis
+  emblem: high-shot
   summary: Giant’s daughter who hunts on skis and married among the gods
   role: Skiing, hunting, the mountains
   position: A giantess by birth, counted among the Ásynjur
@@ -104,7 +104,7 @@
   provenance: attested
   title: Sif
   pronunciation: SIV
-  emblem: hair-strands
+  emblem: wheat
   summary: Þórr’s wife, whose hair is living gold
   role: Goddess with the golden hair
   attributes: Hair of gold, made by dwarves
@@ -171,7 +171,7 @@
   provenance: attested
   title: Sigyn
   pronunciation: SIG-in
-  emblem: bowl-spiral
+  emblem: chalice-drops
   summary: Loki’s wife, who holds a basin between him and the venom
   role: Loki’s companion in his punishment
   attributes: A basin
@@ -311,7 +311,7 @@
   title: Rindr
   englishName: Rind
   altNames: [Rinda]
-  emblem: sunset
+  emblem: frozen-orb
   summary: Mother of Baldr’s avenger, whom Óðinn won by sorcery
   role: Mother of Váli
   kin:

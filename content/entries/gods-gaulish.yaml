@@ -117,7 +117,7 @@
   title: Sucellus
   altNames: [Sucellos]
   pronunciation: soo-KEL-us
-  emblem: flat-hammer
+  emblem: 3d-hammer
   summary: The “good striker”, with his long mallet and his pot
   role: Prosperity, probably wine and woodland
   attributes: Long-handled mallet, pot, barrel, dog
@@ -156,7 +156,7 @@
   title: Sulis
   altNames: [Sulis Minerva, Sul]
   pronunciation: SOO-liss
-  emblem: fountain
+  emblem: water-fountain
   summary: Goddess of the hot springs of Bath, and pursuer of thieves
   role: Healing water, justice
   hall: The temple at Aquae Sulis (Bath)

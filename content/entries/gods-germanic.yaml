@@ -6,7 +6,7 @@
   title: Woden
   altNames: [Wōden]
   pronunciation: WOH-den
-  emblem: hooded-figure
+  emblem: robe
   summary: Ancestor of English kings, who struck an adder into nine pieces
   role: Healing magic, royal ancestry
   linkedIds: [odin, wodan, hengest-and-horsa, thunor, frige]
@@ -110,7 +110,7 @@
   provenance: attested
   title: Ing
   altNames: [Ingui, Ingwaz]
-  emblem: old-wagon
+  emblem: cartwheel
   summary: A god or hero who crossed the waves with his wagon behind him
   role: Divine ancestor or hero of the Danes
   linkedIds: [freyr, nerthus, mannus, runes]
@@ -275,7 +275,7 @@
   provenance: attested
   title: Mannus
   pronunciation: MAHN-oos
-  emblem: family-tree
+  emblem: three-leaves
   summary: Son of Tuisto and forefather of three groups of peoples
   role: Founding ancestor
   kin:

@@ -141,7 +141,7 @@
   provenance: attested
   title: Hrymr
   englishName: Hrym
-  emblem: ship-bow
+  emblem: drakkar-dragon
   summary: The giant who comes from the east at Ragnarök with the frost giants
   role: Leader of the frost giants at Ragnarök
   fate: Comes to Vígríðr with all the frost giants; his end is not told
@@ -350,7 +350,7 @@
   tradition: norse
   provenance: attested
   title: Gymir
-  emblem: wooden-fence
+  emblem: stakes-fence
   summary: The wealthy giant whose daughter Gerðr became Freyr’s wife
   role: Father of Gerðr
   hall: Gymir’s courts, in Jötunheimr
@@ -454,7 +454,7 @@
   provenance: attested
   title: Gillingr
   englishName: Gilling
-  emblem: sinking-ship
+  emblem: ship-wreck
   summary: The giant whose drowning cost two dwarves the mead of poetry
   role: Victim of Fjalarr and Galarr
   kin:
@@ -472,7 +472,7 @@
   tradition: norse
   provenance: attested
   title: Bestla
-  emblem: family-tree
+  emblem: tree-roots
   summary: The giant’s daughter who bore Óðinn, Vili and Vé
   role: Mother of Óðinn
   kin:
@@ -576,7 +576,7 @@
   provenance: attested
   title: Járnsaxa
   englishName: Jarnsaxa
-  emblem: thrown-knife
+  emblem: bowie-knife
   summary: The giantess who bore Þórr’s son Magni
   role: Mother of Magni
   kin:
@@ -702,7 +702,7 @@
   title: Þökk
   englishName: Thokk
   altNames: [Thökk, Thok]
-  emblem: hooded-figure
+  emblem: hood
   summary: The giantess who would not weep for Baldr, thought to be Loki in disguise
   role: The one refusal that kept Baldr dead
   linkedIds: [baldr, loki, hel, death-of-baldr]
@@ -846,7 +846,7 @@
   provenance: attested
   title: Þrívaldi
   englishName: Thrivaldi
-  emblem: triple-skulls
+  emblem: hydra
   summary: A nine-headed giant killed by Þórr
   role: Enemy of Þórr
   attributes: Nine heads

@@ -211,7 +211,7 @@
   title: Aengus
   altNames: [Óengus, Aonghus, Angus, Aengus Óg, Mac Óc]
   pronunciation: AYN-gus
-  emblem: swan-breeze
+  emblem: swan
   summary: The Young Son, who dreams of a girl and follows her as a swan
   role: Youth, cunning, help to lovers
   hall: Brug na Bóinne (Newgrange)
@@ -253,7 +253,7 @@
   title: Dian Cécht
   altNames: [Dian Cecht, Diancecht, Dían Cécht]
   pronunciation: DEE-an KAYKHT
-  emblem: healing
+  emblem: pestle-mortar
   summary: Physician of the gods, who could not bear to be outdone
   role: Healing
   kin:

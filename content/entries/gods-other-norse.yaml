@@ -333,7 +333,7 @@
   title: Þorgerðr Hölgabrúðr
   englishName: Thorgerd Holgabrud
   altNames: [Þorgerðr Hörgabrúðr, Thorgerdr]
-  emblem: striking-arrows
+  emblem: arrow-cluster
   summary: Guardian goddess of Earl Hákon, who fought with hail and arrows
   role: Protection, victory in battle
   kin:

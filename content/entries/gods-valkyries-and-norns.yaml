@@ -338,7 +338,7 @@
   title: Geirönul
   englishName: Geironul
   altNames: [Geirahöð, Geirölul]
-  emblem: thrown-spear
+  emblem: spear-feather
   summary: A spear Valkyrie whose name the manuscripts cannot agree on
   role: Valkyrie, ale-bearer in Valhöll
   linkedIds: [valkyries, goll]
@@ -471,7 +471,7 @@
   title: Hervör Alvitr
   englishName: Hervor
   altNames: [Alvitr, Hervör the All-wise]
-  emblem: swan-breeze
+  emblem: swan
   summary: The swan maiden for whom Völundr waited
   role: Valkyrie, swan maiden
   kin:

@@ -8,7 +8,7 @@
   englishName: Njord
   altNames: [Njorth, Niord, Njordr]
   pronunciation: NYUR-thr (th as in “this”)
-  emblem: ship-bow
+  emblem: anchor
   summary: God of seafaring and wealth, father of Freyr and Freyja
   role: Wind, seafaring, fishing, wealth
   position: One of the Vanir, living among the Æsir as a hostage

@@ -60,7 +60,7 @@
   title: Brân the Blessed
   altNames: [Bran, Brân, Bendigeidfran, Bran the Blessed]
   pronunciation: BRAHN
-  emblem: old-king
+  emblem: crown
   summary: Giant king of Britain, whose severed head guards the island
   role: King and protector of Britain
   attributes: Cauldron of rebirth
@@ -84,7 +84,7 @@
   title: Branwen
   altNames: [Branwen ferch Llŷr, Bronwen]
   pronunciation: BRAN-wen
-  emblem: sparrow
+  emblem: finch
   summary: The wronged queen who sends a starling over the sea
   role: Queen of Ireland, given in marriage to make peace
   kin:
@@ -254,7 +254,7 @@
   title: Dôn
   altNames: [Don, Children of Dôn]
   pronunciation: DOHN
-  emblem: family-tree
+  emblem: tree-branch
   summary: Mother of the magicians of Gwynedd, known only through her children
   role: Ancestral mother
   kin:
@@ -323,7 +323,7 @@
   title: Gwyn ap Nudd
   altNames: [Gwynn ap Nudd, Gwyn fab Nudd, Gwyn]
   pronunciation: GWIN ap NEETH
-  emblem: sniffing-dog
+  emblem: hound
   summary: Warrior and huntsman of Annwn, later king of the fairies
   role: Hunting, the Otherworld, witness of the slain
   attributes: The hound Dormach

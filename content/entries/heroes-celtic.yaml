@@ -103,7 +103,7 @@
   title: Deirdre
   altNames: [Derdriu, Deirdriu, Deirdre of the Sorrows]
   pronunciation: DAIR-druh
-  emblem: bleeding-heart
+  emblem: heart-drop
   summary: Raised to be a king’s wife, she chose her own love and exile
   role: Tragic heroine of the Ulster tales
   kin:
@@ -145,7 +145,7 @@
   title: Scáthach
   altNames: [Scathach, Sgàthach]
   pronunciation: SKAH-hukh
-  emblem: swordwoman
+  emblem: spear-hook
   summary: The warrior woman who trained Cú Chulainn
   role: Teacher of arms and prophet
   kin:

@@ -82,7 +82,7 @@
   englishName: Gudrun
   altNames: [Guthrun, Kriemhild]
   pronunciation: GUTH-roon
-  emblem: bleeding-heart
+  emblem: shattered-heart
   summary: Sigurðr’s widow, who avenged her brothers and outlived nearly all she loved
   role: Queen, mourner, avenger
   position: Daughter of King Gjúki, married to three kings
@@ -217,7 +217,7 @@
   title: Helgi Hundingsbani
   englishName: Helgi Hunding’s Bane
   altNames: [Helgi, Helgi Hundingsbane]
-  emblem: mounted-knight
+  emblem: cavalry
   summary: Sigmundr’s son, loved by a Valkyrie, who rode back from Valhöll for one night
   role: Sea-king, killer of Hundingr
   kin:
@@ -269,7 +269,7 @@
   title: Högni
   englishName: Hogni
   altNames: [Hagen]
-  emblem: pierced-heart
+  emblem: crowned-heart
   summary: Gunnarr’s brother, who laughed while his heart was cut out
   role: Warrior, his brother’s counsellor
   attributes: The horse Hölkvir
@@ -393,7 +393,7 @@
   title: Jörmunrekkr
   englishName: Ermanaric
   altNames: [Jormunrek, Eormanric]
-  emblem: old-king
+  emblem: throne-king
   summary: The Gothic king who killed his son and his bride, and lost his hands and feet
   role: King of the Goths
   kin:
@@ -466,7 +466,7 @@
   englishName: Ragnar Lothbrok
   altNames: [Ragnarr, Ragnar Lodbrok, Ragnarr Shaggy-Breeches]
   pronunciation: RAG-nar LOTH-brohk
-  emblem: snake-bite
+  emblem: sand-snake
   summary: The legendary Viking king who died laughing in a snake pit
   role: Raider, king, serpent-killer
   position: Legendary king, father of famous Viking leaders
@@ -709,7 +709,7 @@
   title: Eiríkr the Red
   englishName: Erik the Red
   altNames: [Eiríkr rauði, Eric the Red, Eirik]
-  emblem: iceberg
+  emblem: icebergs
   summary: The outlaw who explored Greenland and named it to attract settlers
   role: Founder of Norse Greenland
   hall: Brattahlíð, in Eiríksfjörðr

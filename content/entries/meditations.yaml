@@ -4,7 +4,7 @@
   tradition: norse
   provenance: modern
   title: The world tree
-  emblem: tree-growth
+  emblem: beech
   summary: A grounding from root to crown, for days when you feel scattered
   linkedIds: [yggdrasil, urdarbrunnr, ratatoskr]
   body: |
@@ -70,7 +70,7 @@
   tradition: norse
   provenance: modern
   title: Hearing the grass grow
-  emblem: sound-waves
+  emblem: high-grass
   summary: A listening practice that widens, circle by circle, to the edge of the sky
   linkedIds: [heimdallr, bifrost]
   body: |
@@ -135,7 +135,7 @@
   tradition: norse
   provenance: modern
   title: The harbour at night
-  emblem: mooring-bollard
+  emblem: drakkar
   summary: Put a ship to bed, piece by piece, and yourself with it
   linkedIds: [njordr, noatun, longships]
   body: |
@@ -203,7 +203,7 @@
   tradition: anglosaxon
   provenance: modern
   title: The sparrow in the hall
-  emblem: swallow
+  emblem: finch
   summary: One bright moment between two doors, slowed down until you can see it
   linkedIds: [wyrd, conversion]
   body: |

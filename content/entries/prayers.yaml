@@ -369,7 +369,7 @@
   tradition: anglosaxon
   provenance: modern
   title: For Mothers’ Night
-  emblem: family-tree
+  emblem: candles
   summary: A midwinter litany for those who raised us, by birth or by choice
   linkedIds: [yule, matronae, disir]
   body: |
@@ -501,7 +501,7 @@
   tradition: celtic
   provenance: modern
   title: Welcoming Brigid
-  emblem: entry-door
+  emblem: doorway
   summary: A call and answer across the threshold, for the eve of Imbolc
   linkedIds: [brigid, wheel-of-the-year]
   body: |

@@ -7,7 +7,7 @@
   englishName: Land of Youth
   altNames: [Tir na nOg, Tír na hÓige, Land of the Young]
   pronunciation: TEER nuh NOHG
-  emblem: island
+  emblem: apple-seeds
   summary: The land over the western sea where no one grows old
   linkedIds: [oisin, mag-mell, manannan]
   body: |

@@ -52,7 +52,7 @@
   provenance: modernDate
   title: Cakes of Solmōnaþ
   altNames: [Solmonath, Month of cakes]
-  emblem: sliced-bread
+  emblem: bread
   rule: lunation_full_moon:2
   durationDays: 1
   summary: Cakes for the gods in the muddy month

@@ -57,7 +57,7 @@
   provenance: attested
   title: Oíche Shamhna (Samhain Eve)
   altNames: [Samhain Eve, Halloween, Oidhche Shamhna, Hop-tu-Naa]
-  emblem: pumpkin-lantern
+  emblem: lantern-flame
   rule: fixed:10-31
   southernRule: fixed:04-30
   durationDays: 1

@@ -120,7 +120,7 @@
   provenance: attested
   title: Fardagar
   altNames: [Moving days, Flitting days]
-  emblem: old-wagon
+  emblem: cartwheel
   rule: misseri:harpa+42
   durationDays: 4
   summary: The four moving days, when tenants changed farms
@@ -266,7 +266,7 @@
   provenance: attested
   title: Bóndadagur and Þorrablót
   altNames: [Thorrablot, Bondadagur, Husband’s Day, Thorri]
-  emblem: meat
+  emblem: ram-profile
   rule: misseri:thorri+0
   durationDays: 1
   summary: Iceland greets Þorri, the month of deep winter

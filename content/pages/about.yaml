@@ -19,7 +19,7 @@
   paragraphs:
     - The Icelandic calendar follows Svante Janson’s description, the lunar feasts build on Andreas Nordberg’s work, and the Anglo-Saxon months follow Bede in Byron Pendason’s reconstruction. Seasons and moons are computed on this phone with Jean Meeus’s methods.
 - title: Artwork and type
-  emblem: wax-seal
+  emblem: paint-brush
   paragraphs:
     - Emblems are from game-icons.net, by Lorc, Delapouite and contributors, under the Creative Commons Attribution 3.0 licence (creativecommons.org/licenses/by/3.0), recoloured. Control icons are Ionicons, under the MIT licence.
     - The Alegreya typefaces are by Juan Pablo del Peral of Huerta Tipográfica. Noto Sans Runic and Noto Sans Ogham are by the Noto Project Authors. All are used under the SIL Open Font License 1.1.

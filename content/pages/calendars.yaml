@@ -95,7 +95,7 @@ anglosaxon:
       description: The grass was so rich that cattle were milked three times a day. Such, says Bede, was once the fertility of Britain, or of the land from which the English came.
     - name: Ærra Līþa
       meaning: First Līþa
-      emblem: sailboat
+      emblem: drakkar
       description: "Bede explains Līþa as gentle, or fit for sailing: the breezes were mild, and people took to the calm sea."
     - name: Æfterra Līþa
       meaning: Second Līþa

@@ -55,7 +55,7 @@ timeline:
       body: The Austrian occultist Guido von List published his own row of 18 runes in 1908, with meanings that he invented, and the Nazis later turned several runes into emblems. Some hate groups still misuse them, and many modern heathens work to oppose that.
     - date: Today
       title: A second life
-      emblem: smartphone
+      emblem: sprout
       script: elder
       body: Tolkien put runes on the map in The Hobbit in 1937, and Ralph Blum made rune readings popular in 1982. Runes joined Unicode in 1999. The Bluetooth logo is a bind rune of the initials of King Haraldr Bluetooth.
 
@@ -141,7 +141,7 @@ inscriptions:
       note: A maker’s signature, and an early line of alliterative verse. Holtijaz may also mean “son of Holt”. The horn was stolen and melted down in 1802, and is known from drawings.
     - title: The Franks Casket
       origin: Northumbria, early 8th century
-      emblem: sperm-whale
+      emblem: locked-chest
       script: anglosaxon
       runes: ᚠᛁᛋᚳ᛫ᚠᛚᚩᛞᚢ᛫ᚪᚻᚩᚠ᛫ᚩᚾ᛫ᚠᛖᚱᚷᛖᚾᛒᛖᚱᛁᚷ
       transliteration: fisc flodu ahof on fergenberig

@@ -38,7 +38,7 @@ texts:
     title: Vafþrúðnismál
     englishTitle: The Sayings of Vafþrúðnir
     altNames: [Vafthrudnismal, Vafthruthnismol, Lay of Vafthrudnir, Ballad of Vafthruthnir]
-    emblem: giant
+    emblem: wisdom
     stanzaCount: 55
     introduction: "Against Frigg’s advice, Óðinn goes under a false name to test the wisest of the giants. Vafþrúðnir asks four questions, finds his guest worth a seat on the bench, and proposes that they play for their heads. Then it is Óðinn’s turn. He begins with the origins of earth, sky, wind and giants, and works steadily towards what he most wants to hear: who will survive Ragnarök, and how he himself will die. His last question is one that nobody else could answer. Because its lore is set out so plainly, the poem is one of the best sources for the Norse picture of the world, and Snorri quotes it often. It is preserved in the Codex Regius."
     group: Mythological poems
@@ -49,7 +49,7 @@ texts:
     title: Grímnismál
     englishTitle: The Sayings of Grímnir
     altNames: [Grimnismal, Grimnismol, Lay of Grimnir, Ballad of Grimnir]
-    emblem: hooded-figure
+    emblem: robe
     stanzaCount: 54
     introduction: "A bet with Frigg brings Óðinn in disguise to the hall of his own foster-son, King Geirröðr, who sets him between two fires for eight nights. Only the king’s young son brings him a drink. In return the stranger begins to speak, and what pours out is a map of the gods’ world: their halls one by one, Valhöll with its roof of shields, the ravens Huginn and Muninn, the rivers, and the ash Yggdrasil with the creatures that gnaw it. At last he recites his own names, until the king understands, too late, whom he has been torturing. Much of what Snorri says about Ásgarðr comes from this poem, which survives in the Codex Regius and in the manuscript AM 748 I 4to."
     group: Mythological poems
@@ -126,7 +126,7 @@ texts:
     title: Alvíssmál
     englishTitle: The Words of All-wise
     altNames: [Alvissmal, Lay of Alvis, Alvíss’s Sayings]
-    emblem: dwarf-face
+    emblem: stone-stack
     stanzaCount: 35
     introduction: A dwarf named Alvíss, “All-wise”, arrives to collect Þórr’s daughter, who was promised to him while her father was away. For once Þórr does not reach for his hammer. He agrees to the match if the dwarf can say what things are called in every world, and asks about thirteen of them, from earth and sky to barley and ale. Alvíss gives the words used by men, gods, giants, elves and dwarves, and is still showing off when the sun comes up. The story frames a little treasury of poetic vocabulary. It is the last of the mythological poems in the Codex Regius, and Snorri quotes two of its stanzas.
     group: Mythological poems
@@ -170,7 +170,7 @@ texts:
     title: Frá dauða Sinfjötla
     englishTitle: The Death of Sinfjötli
     altNames: [Fra dauda Sinfjotla, Sinfjötlalok, Of Sinfjotli’s Death]
-    emblem: poison-bottle
+    emblem: chalice-drops
     chapterCount: 1
     introduction: This short prose passage in the Codex Regius carries the reader from the poems about Helgi to those about Sigurðr, making both heroes sons of Sigmundr. Sinfjötli, the eldest son, has killed his stepmother’s brother, and at the funeral feast she brings him poisoned ale three times. Twice his father, whom no poison can harm, drinks it for him. The third time Sinfjötli drinks. A mysterious ferryman takes the body away, Sigmundr marries again and falls in battle, and Sigurðr grows up at a foreign court. Völsunga saga tells the same events at greater length.
     group: Heroic poems
@@ -181,7 +181,7 @@ texts:
     title: Grípisspá
     englishTitle: Grípir’s Prophecy
     altNames: [Gripisspa, Prophecy of Gripir, Sigurðarkviða Fáfnisbana I]
-    emblem: crystal-ball
+    emblem: semi-closed-eye
     stanzaCount: 53
     introduction: "The young Sigurðr visits his uncle Grípir, who can see the future, and asks to hear his whole life. Grípir gladly foretells the vengeance for his father, the dragon, the gold and the sleeping Valkyrie, and then tries to stop. Pressed, he tells the rest: the oaths to Brynhildr forgotten, the marriage to Guðrún, the wooing in another man’s shape and the murder by his own brothers-in-law. Sigurðr thanks him and accepts it. The poem is generally thought one of the youngest in the Codex Regius, composed as a summary of the legend. It is a useful map of what follows, including events told on the manuscript’s lost leaves."
     group: Heroic poems
@@ -236,7 +236,7 @@ texts:
     title: Guðrúnarkviða I
     englishTitle: The First Lay of Guðrún
     altNames: [First Lay of Gudrun, Guðrúnarkviða in fyrsta, Gudrunarkvida I]
-    emblem: tear-tracks
+    emblem: heart-drop
     stanzaCount: 27
     introduction: "Guðrún sits beside her murdered husband and cannot cry. The women of the court try to help by telling their own losses: husbands, sons, parents drowned at sea, a spell in slavery. Nothing reaches her until her sister Gullrönd pulls the sheet from Sigurðr’s face. Then the tears come, and with them her praise of him and her warning to the brothers who killed him. Brynhildr, who brought the death about, looks on with fire in her eyes. Almost nothing happens in this poem, which is a study of grief from beginning to end."
     group: Heroic poems
@@ -258,7 +258,7 @@ texts:
     title: Helreið Brynhildar
     englishTitle: Brynhildr’s Ride to Hel
     altNames: [Brynhild’s Hel-Ride, Helreid Brynhildar]
-    emblem: old-wagon
+    emblem: chariot
     stanzaCount: 15
     introduction: "Burned in a wagon on her funeral pyre, Brynhildr drives it down the road to Hel in pursuit of Sigurðr. A giantess bars the way and calls her a killer and a chaser of other women’s husbands. Brynhildr answers with the story of her life: how she served as a Valkyrie, gave victory to the wrong king, was put to sleep by Óðinn behind shields and fire, and was tricked into marrying the wrong man. The poem treats her as the same person as the sleeping Valkyrie of Sigrdrífumál. It is also quoted in the tale of Norna-Gestr."
     group: Heroic poems
@@ -313,7 +313,7 @@ texts:
     title: Atlakviða
     englishTitle: The Lay of Atli
     altNames: [Atlakviða in grænlenzka, Atlakvida, Lay of Attila]
-    emblem: heart-organ
+    emblem: snake-spiral
     stanzaCount: 43
     introduction: Atli, king of the Huns, invites Gunnarr and Högni to a feast because he wants their gold. They understand their sister’s warning and ride anyway. Högni laughs as his heart is cut out, and Gunnarr takes the secret of the hoard into the snake pit. Then Guðrún avenges them on her husband, her own sons and the whole hall. Behind the legend lie the Huns’ destruction of the Burgundian kingdom in about 437 and the death of Attila in 453. Spare, proud and full of rare words, this is generally thought to be among the oldest poems in the Edda.
     group: Heroic poems
@@ -357,7 +357,7 @@ texts:
     title: Baldrs draumar
     englishTitle: Baldr’s Dreams
     altNames: [Vegtamskviða, Vegtamskvida, Balder’s Dreams, Baldur’s Dreams, Lay of Vegtam]
-    emblem: night-sleep
+    emblem: night-sky
     stanzaCount: 14
     introduction: "Baldr is having bad dreams, and the gods want to know why. Óðinn saddles Sleipnir, rides down past a bloodstained dog to the house of Hel and, under a false name, forces a dead seeress out of her grave. She tells him what he least wants to hear: the mead is already brewed for Baldr’s arrival, Höðr will kill him, and a child not yet born will avenge him. Then one strange question gives Óðinn away. The poem shares several lines with Völuspá. It is not in the Codex Regius; its oldest copy is in AM 748 I 4to, an Icelandic manuscript of about 1300."
     group: Other poems
@@ -368,7 +368,7 @@ texts:
     title: Rígsþula
     englishTitle: The Lay of Rígr
     altNames: [Rigsthula, Rígsmál, Rigsmal, Lay of Rig, List of Rig, Song of Rig]
-    emblem: family-tree
+    emblem: tree-branch
     stanzaCount: 50
     introduction: "A god calling himself Rígr visits three households, eats at each table and sleeps for three nights between husband and wife. Nine months later each woman has a son, and from the three boys come the slaves, the free farmers and the nobles. The poem is frankly snobbish, and it is also full of everyday detail: what people of each rank wore, ate and did with their hands. At the end the earl’s youngest son masters the runes and seems set to become the first king. It survives, without its ending, in Codex Wormianus, a fourteenth-century manuscript of Snorri’s Edda. Its age is much disputed."
     group: Other poems

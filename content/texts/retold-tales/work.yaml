@@ -35,7 +35,7 @@ texts:
     englishTitle: The exile of the sons of Uisliu
     altNames: [Longes mac nUislenn, Derdriu, Deirdre of the Sorrows]
     group: Irish retelling
-    emblem: bleeding-heart
+    emblem: heart-drop
     chapterCount: 1
     introduction: Deirdre’s story has been told in Ireland and Scotland for more than a thousand years, and has grown softer with time. This is the oldest version, from the eighth or ninth century, which is brief and merciless. Its heroine chooses her own lover and forces his hand, and its king is a man who breaks his word. The tale served as a prelude to The Cattle Raid of Cooley, explaining why some of Ulster’s best warriors fought on the other side. It ends with a suicide.
     edition: Retells Longes mac nUislenn, preserved in the twelfth-century Book of Leinster, the Yellow Book of Lecan and British Library, Egerton 1782.
@@ -79,7 +79,7 @@ texts:
     englishTitle: The ruin of two islands
     altNames: [Second Branch of the Mabinogi, Branwen ferch Llŷr, Bendigeidfran]
     group: Welsh retelling
-    emblem: sparrow
+    emblem: finch
     chapterCount: 1
     introduction: The Second Branch of the Mabinogi is the darkest of the four. A marriage meant to join Britain and Ireland is poisoned by one man’s spite, and every attempt to make amends leads to something worse. The Island of the Mighty is Britain, and its giant king is called Bendigeidfran in the Welsh. The cauldron that revives the dead and the head that goes on talking may be very old motifs. The tale includes cruelty to animals and the killing of a child.
     edition: Retells the Second Branch of the Mabinogi, preserved in the White Book of Rhydderch (about 1350) and the Red Book of Hergest (about 1400).
