@@ -43,6 +43,7 @@ export function createBrowserNotifications() {
       localStorage.setItem(PERMISSION_STORAGE_KEY, 'granted');
       return getPermission();
     },
+    dismissAll: async () => {},
     cancelAll: async () => timeoutIds.splice(0).forEach((timeoutId) => clearTimeout(timeoutId)),
     async schedule(reminder) {
       const delayMs = reminder.triggerTime - clock.getCurrentTime();

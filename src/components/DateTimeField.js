@@ -33,8 +33,8 @@ export function DateTimeField({
   const valueText = value && mode === 'date' ? formatLocalDate(value, 'D MMMM YYYY') : value;
 
   function openPicker() {
-    Keyboard.dismiss();
     if (openDialog) {
+      Keyboard.dismiss();
       openDialog({ mode, value: value ?? initialValue, onChange, ...pickerOptions });
     } else {
       setDraftValue(value ?? initialValue);

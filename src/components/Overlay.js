@@ -1,4 +1,5 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ const ENTERING_ANIMATION = FadeInDown.duration(200);
 export function Overlay({ justifyContent, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Pressable

@@ -9,7 +9,7 @@ import { NameLink } from './NameLink.js';
 import { SectionHeading } from './SectionHeading.js';
 
 function Segment({ segment, citationFontSize, openTarget }) {
-  const { text, entryId, passageId, citation } = segment;
+  const { text, entryId, passageId, citation, shortCitation } = segment;
   if (entryId) {
     return (
       <NameLink onPress={() => openTarget({ targetType: 'entry', targetId: entryId })}>
@@ -23,11 +23,12 @@ function Segment({ segment, citationFontSize, openTarget }) {
   return (
     <TextSpan
       role="link"
+      aria-label={citation}
       color="accent"
       onPress={() => openTarget({ targetType: 'passage', targetId: passageId })}
       style={[styles.citation, { fontSize: citationFontSize }]}
     >
-      {` [${citation.replace(/ (?=\d+$)/, '\u00a0')}]`}
+      {` [${shortCitation.replace(/ /g, '\u00a0')}]`}
     </TextSpan>
   );
 }

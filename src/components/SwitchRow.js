@@ -6,7 +6,7 @@ import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
 /** The whole row is the control, so the Switch itself takes no touches. */
-export function SwitchRow({ label, description, value, isDisabled, onChange }) {
+export function SwitchRow({ leading, label, description, value, isDisabled, onChange }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -18,6 +18,7 @@ export function SwitchRow({ label, description, value, isDisabled, onChange }) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
+      {leading}
       <View style={styles.text}>
         <AppText>{label}</AppText>
         {description ? (

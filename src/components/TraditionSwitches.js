@@ -1,9 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+
 import { TRADITION_LABELS } from '../constants/lore.js';
 import { CALENDAR_TRADITIONS } from '../constants/settings.js';
 import { useSetting, useUpdateSettings } from '../utils/hooks/useSetting.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 import { SwitchRow } from './SwitchRow.js';
 
+/** The dots are also the key to the month grid's colours. */
 export function TraditionSwitches() {
+  const { colors } = useTheme();
   const enabledTraditions = useSetting('enabledTraditions');
   const updateSettings = useUpdateSettings();
 
@@ -17,9 +22,12 @@ export function TraditionSwitches() {
   return CALENDAR_TRADITIONS.map((tradition) => (
     <SwitchRow
       key={tradition}
+      leading={<View style={[styles.dot, { backgroundColor: colors[tradition] }]} />}
       label={TRADITION_LABELS[tradition]}
       value={enabledTraditions.includes(tradition)}
       onChange={(isEnabled) => setTraditionEnabled(tradition, isEnabled)}
     />
   ));
 }
+
+const styles = StyleSheet.create({ dot: { width: 10, height: 10, borderRadius: 5 } });

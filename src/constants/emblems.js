@@ -1,7 +1,7 @@
 // game-icons names that the interface uses. The content build copies their paths into content.db.
 export const EMBLEMS = {
   artefacts: 'broadsword',
-  bindRune: 'rune-stone',
+  bindRune: 'knot',
   calendar: 'sundial',
   compass: 'compass',
   concepts: 'triquetra',
@@ -13,10 +13,10 @@ export const EMBLEMS = {
   journal: 'quill-ink',
   level: 'laurels',
   meditation: 'candle-light',
-  names: 'wax-seal',
+  names: 'tied-scroll',
   privacy: 'locked-chest',
   quiz: 'raven',
-  ragnarok: 'eclipse-flare',
+  ragnarok: 'burning-tree',
   reading: 'open-book',
   realms: 'holy-oak',
   reminder: 'ringing-bell',

@@ -1,5 +1,3 @@
-export const MEDITATION_ROUTE = 'Meditation'; // entryId
-
 // An unhurried pace, for both a voice and a silent reader.
 export const MEDITATION_WORDS_PER_MINUTE = 130;
 

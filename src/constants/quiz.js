@@ -1,7 +1,5 @@
 import { EMBLEMS } from './emblems.js';
 
-export const QUIZ_ATTEMPT_ROUTE = 'QuizAttempt'; // topic
-
 export const QUIZ_QUESTION_COUNT = 10;
 export const MIXED_TOPIC = 'mixed';
 

@@ -18,7 +18,9 @@ export const ROUTES = {
   entry: 'Entry', // entryId
   realms: 'Realms',
   ragnarok: 'Ragnarok',
+  meditation: 'Meditation', // entryId
   quiz: 'Quiz',
+  quizAttempt: 'QuizAttempt', // topic
   rune: 'Rune', // runeId
   runeHistory: 'RuneHistory',
   surname: 'Surname', // surnameId

@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-
 import { date } from 'fast-check';
 
 import { USER_TRADITION } from '../../src/constants/calendar.js';
@@ -15,12 +13,6 @@ export const localDateArbitrary = date({
   max: new Date('2100-12-31'),
   noInvalidDate: true,
 }).map((instant) => instant.toISOString().slice(0, 10));
-
-/** The rows of test/fixtures/calendar/<name>.tsv, without the header. */
-export function readFixtureRows(name) {
-  const lines = fs.readFileSync(`test/fixtures/calendar/${name}.tsv`, 'utf8').trim().split('\n');
-  return lines.slice(1).map((line) => line.split('\t'));
-}
 
 /** The astronomy for any day of year and its lookahead. */
 export function buildAstroDates(year) {

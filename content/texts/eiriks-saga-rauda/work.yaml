@@ -2,6 +2,7 @@ method: The English was translated for Runestead by a language model.
 texts:
   - file: 01-eiriks-saga-rauda.txt
     title: Eiríks saga rauða
+    shortTitle: Eiríks s.
     englishTitle: The Saga of Eiríkr the Red
     altNames: [Saga of Erik the Red, Eirik the Red’s Saga, Eric the Red, Eiriks saga rauda, Þorfinns saga karlsefnis, Vinland saga]
     emblem: drakkar

@@ -36,6 +36,7 @@ texts:
     dailyStanzas: [1, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 15, 16, 17, 18, 19, 20, 21, 22, 23, 24, 25, 26, 27, 28, 29, 30, 32, 34, 35, 36, 37, 38, 40, 41, 42, 43, 44, 47, 48, 51, 52, 54, 55, 56, 57, 58, 59, 61, 62, 63, 64, 66, 68, 69, 71, 72, 75, 76, 77, 78, 93, 94, 95, 103, 116, 117, 119, 120, 121, 124, 125, 127, 128, 132, 133, 134, 135, 138, 141]
   - file: 03-vafthrudnismal.txt
     title: Vafþrúðnismál
+    shortTitle: Vafþr.
     englishTitle: The Sayings of Vafþrúðnir
     altNames: [Vafthrudnismal, Vafthruthnismol, Lay of Vafthrudnir, Ballad of Vafthruthnir]
     emblem: wisdom
@@ -135,6 +136,7 @@ texts:
     textNote: The poem is complete in 35 stanzas, with one corrupt line in stanza 11. Many of the names in the dwarf’s lists are rare words, translated here by their likely sense.
   - file: 12-helgakvida-hundingsbana-1.txt
     title: Helgakviða Hundingsbana I
+    shortTitle: Helg. Hund. I
     englishTitle: The First Poem of Helgi, Hundingr’s Killer
     altNames: [Helgakvida Hundingsbana I, First Lay of Helgi Hundingsbane, Völsungakviða]
     emblem: drakkar
@@ -146,6 +148,7 @@ texts:
     textNote: This text follows Hildebrand and Gering, whose stanza numbers can differ from those of modern editions. It has 58 stanzas where most have 56, marks gaps where the editors believed lines were lost, and includes four lines supplied in stanza 21. The section headings were added for this translation.
   - file: 13-helgakvida-hjorvardssonar.txt
     title: Helgakviða Hjörvarðssonar
+    shortTitle: Helg. Hjörv.
     englishTitle: The Poem of Helgi, Hjörvarðr’s Son
     altNames: [Helgakvida Hjorvardssonar, Lay of Helgi Hjorvardsson, Hrímgerðarmál, Helgi and Sváva]
     emblem: winged-sword
@@ -157,6 +160,7 @@ texts:
     textNote: This text follows Hildebrand and Gering, whose stanza numbers can differ from those of modern editions. Two lines in stanza 32 were supplied by an editor, and lines that the editors suspected of being later additions are translated without marks.
   - file: 14-helgakvida-hundingsbana-2.txt
     title: Helgakviða Hundingsbana II
+    shortTitle: Helg. Hund. II
     englishTitle: The Second Poem of Helgi, Hundingr’s Killer
     altNames: [Helgakvida Hundingsbana II, Second Lay of Helgi Hundingsbane, Völsungakviða in forna, Helgi and Sigrún]
     emblem: tumulus
@@ -223,6 +227,7 @@ texts:
     textNote: The Codex Regius breaks off in stanza 29, where leaves are lost; the rest comes from later paper copies, and the ending is missing. The text follows Guðni Jónsson, whose order of the opening stanzas and prose differs from that of some editions.
   - file: 20-brot-af-sigurdarkvidu.txt
     title: Brot af Sigurðarkviðu
+    shortTitle: Brot
     englishTitle: Fragment of a Lay of Sigurðr
     altNames: [Brot, Fragment of a Sigurd Lay, Sigurðarkviða in forna]
     emblem: raven
@@ -245,6 +250,7 @@ texts:
     textNote: The poem is complete, with the prose that frames it in the manuscript. A few words, such as the one translated “tresses” in stanza 16, are of uncertain meaning.
   - file: 22-sigurdarkvida-in-skamma.txt
     title: Sigurðarkviða in skamma
+    shortTitle: Sig. skamma
     englishTitle: The Short Lay of Sigurðr
     altNames: [Short Lay of Sigurd, Sigurðarkviða hin skamma, Sigurdarkvida en skamma]
     emblem: pyre
@@ -256,6 +262,7 @@ texts:
     textNote: Hildebrand and Gering emend freely, move some lines and mark gaps in stanzas 21, 41, 51, 53, 56 and 65. Their numbering can differ by a stanza or two from modern editions. The section headings are new.
   - file: 23-helreid-brynhildar.txt
     title: Helreið Brynhildar
+    shortTitle: Helreið
     englishTitle: Brynhildr’s Ride to Hel
     altNames: [Brynhild’s Hel-Ride, Helreid Brynhildar]
     emblem: chariot

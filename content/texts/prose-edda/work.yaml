@@ -23,6 +23,7 @@ texts:
     textNote: The manuscripts differ considerably in the Prologue, and other editions divide it into chapters differently. The five chapters here are Guðni Jónsson’s; the headings are new.
   - file: 02-gylfaginning.txt
     title: Gylfaginning
+    shortTitle: Gylf.
     englishTitle: The Tricking of Gylfi
     altNames: [The Deluding of Gylfi, The Beguiling of Gylfi, The Fooling of Gylfi]
     emblem: stone-throne
@@ -33,6 +34,7 @@ texts:
     textNote: Chapter numbers are Guðni Jónsson’s and can differ slightly in other editions; the headings are new. The twelfth and thirty-second quoted verses, and the last two lines of verse in chapter 52, have no number in this edition. Snorri’s quotations often differ in wording from the same stanzas in the Poetic Edda.
   - file: 03-skaldskaparmal.txt
     title: Skáldskaparmál
+    shortTitle: Skáld.
     englishTitle: The Language of Poetry
     altNames: [Skaldskaparmal, Poetic Diction, The Poesy of Skalds, Bragaræður]
     emblem: beer-horn

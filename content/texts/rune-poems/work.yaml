@@ -12,6 +12,7 @@ collection:
 texts:
   - file: 01-old-english-rune-poem.txt
     title: The Old English Rune Poem
+    shortTitle: English poem
     englishTitle: The Old English Rune Poem
     altNames: [Anglo-Saxon Rune Poem, Futhorc poem]
     emblem: rune-stone
@@ -22,6 +23,7 @@ texts:
     textNote: The text is Bruce Dickins’s of 1915. The translation adds the sense of each rune’s name after it, where that is known, and gives the name in stanza 8 as Wynn for the edition’s inflected Wenne.
   - file: 02-norwegian-rune-poem.txt
     title: The Norwegian Rune Poem
+    shortTitle: Norwegian poem
     englishTitle: The Norwegian Rune Poem
     altNames: [Old Norwegian Rune Poem, Norwegian Runic Poem, Younger Futhark poem]
     emblem: pine-tree
@@ -32,6 +34,7 @@ texts:
     textNote: The text is Bruce Dickins’s of 1915. The translation gives the rune names in normalised Old Norse (Reið for Ræið, Íss for Ís) and adds the sense of each after it.
   - file: 03-icelandic-rune-poem.txt
     title: The Icelandic Rune Poem
+    shortTitle: Icelandic poem
     englishTitle: The Icelandic Rune Poem
     altNames: [Old Icelandic Rune Poem, Icelandic Runic Poem, Þrídeilur]
     emblem: smoking-volcano

@@ -2,6 +2,7 @@ method: The English was translated for Runestead by a language model.
 texts:
   - file: 01-volsunga-saga.txt
     title: Völsunga saga
+    shortTitle: Völs.
     englishTitle: The Saga of the Völsungs
     altNames: [Volsunga Saga, Volsung Saga, Saga of the Volsungs, The Story of the Volsungs, Sigurd the Dragon Slayer]
     emblem: spiked-dragon-head

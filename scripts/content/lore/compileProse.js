@@ -3,6 +3,11 @@ import { buildNamePattern, splitAtNames } from './splitAtNames.js';
 
 const HEADING_PREFIX = '## ';
 
+// Passages of one prose chapter share a label, which would otherwise appear twice running.
+function isRepeatedCitation(segment, previousSegment) {
+  return segment.citation !== undefined && segment.citation === previousSegment?.citation;
+}
+
 /**
  * Compiles prose with one paragraph per line and [[passage id]] citations. The first mention of each
  * of linkedEntries becomes a link. Returns { paragraphs, plainText, citations }.
@@ -21,9 +26,9 @@ export function compileProse(source, { resolver, location, linkedEntries = [], o
   }
 
   function compileCitation(passageId) {
-    const { citation } = resolver.resolvePassage(passageId, location);
+    const { citation, shortCitation } = resolver.resolvePassage(passageId, location);
     citationsById.set(passageId, { passageId, citation });
-    return { passageId, citation };
+    return { passageId, citation, shortCitation };
   }
 
   function compileParagraph(line) {
@@ -34,7 +39,7 @@ export function compileProse(source, { resolver, location, linkedEntries = [], o
     const segments = line
       .split(CITATION_MARKUP)
       .flatMap((part, index) => (index % 2 === 1 ? compileCitation(part) : splitAtNames(part, namePattern, takeEntryId)));
-    return { segments };
+    return { segments: segments.filter((segment, index) => !isRepeatedCitation(segment, segments[index - 1])) };
   }
 
   const lines = source.split('\n').filter((line) => line.trim() !== '');

@@ -26,8 +26,8 @@ export function createReferenceResolver({ passages, entries, runes }) {
     emblemPaths,
 
     resolvePassage(id, location) {
-      const { citation, body } = getTarget(passagesById, 'passage', id, location);
-      return { id, citation, body };
+      const { citation, shortCitation, body } = getTarget(passagesById, 'passage', id, location);
+      return { id, citation, shortCitation, body };
     },
 
     resolveEntry(id, location) {

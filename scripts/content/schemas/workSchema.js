@@ -7,6 +7,8 @@ const introductionField = defineProse(60, 150);
 const textSchema = defineRecord({
   file: requiredText.matches(/^\d+-[a-z0-9-]+\.txt$/),
   title: requiredText,
+  // Replaces a long title in the citations inside lore prose.
+  shortTitle: string(),
   englishTitle: requiredText,
   altNames: textList,
   group: string(),

@@ -87,6 +87,10 @@ function identifyProsePassages(chapters, text) {
   });
 }
 
+function shortenCitation({ citation }, { title, shortTitle = title }) {
+  return citation.replace(title, shortTitle).replace(/, (opening prose|prose after \d+)$/, ' prose');
+}
+
 function getChapterLabel(chapter, chapterNumber, text) {
   const stanzas = chapter.passages.filter((passage) => passage.kind === 'stanza');
   if (stanzas.length > 0) {
@@ -111,6 +115,6 @@ export function buildChapters(blocks, text) {
     id: `${text.id}/chapter-${index + 1}`,
     heading: chapter.heading,
     label: getChapterLabel(chapter, index + 1, text),
-    passages: chapter.passages,
+    passages: chapter.passages.map((passage) => ({ ...passage, shortCitation: shortenCitation(passage, text) })),
   }));
 }

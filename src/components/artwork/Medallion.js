@@ -5,10 +5,13 @@ import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
 import { buildRuneRingPath } from '../../utils/runes/strokePaths.js';
 
-const RUNE_RING_PATH = buildRuneRingPath(ELDER_FUTHARK, { center: 100, radius: 86, height: 11 });
+const RUNE_RING = {
+  path: buildRuneRingPath(ELDER_FUTHARK, { center: 100, radius: 86, height: 11 }),
+  strokeWidth: 1.1,
+};
 
-/** A ring of the 24 Elder runes around children. color is a theme token. */
-export function Medallion({ size, color = 'accent', children }) {
+/** A ring around children, by default of the 24 Elder runes. color is a theme token. */
+export function Medallion({ size, color = 'accent', ring = RUNE_RING, children }) {
   const { colors } = useTheme();
   const tint = colors[color];
   return (
@@ -25,11 +28,11 @@ export function Medallion({ size, color = 'accent', children }) {
         />
         <Circle cx={100} cy={100} r={74} fill={colors.surface} stroke={tint} strokeOpacity={0.45} />
         <Path
-          d={RUNE_RING_PATH}
+          d={ring.path}
           fill="none"
           stroke={tint}
           strokeOpacity={0.8}
-          strokeWidth={1.1}
+          strokeWidth={ring.strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { Dialog } from '../../components/Dialog.js';
+import { useLeaveConfirmation } from '../../components/useLeaveConfirmation.js';
 
 /** Delays leaving the editor until the pending text is stored, and asks the user if that fails. */
 export function UnsavedChangesGuard({ session }) {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
+  const { confirmAction, dialog } = useLeaveConfirmation({
+    title: 'Your changes are not saved',
+    message:
+      'Stay to try again or to copy your text. If you leave now, the latest changes will be lost.',
+    leaveLabel: 'Leave without saving',
+    onLeave: () => session.discardPendingValue(),
+  });
 
   useEffect(() => {
     let isLeaving = false;
@@ -25,28 +31,10 @@ export function UnsavedChangesGuard({ session }) {
       if (isStored) {
         navigation.dispatch(event.data.action);
       } else {
-        setBlockedAction(event.data.action);
+        confirmAction(event.data.action);
       }
     });
-  }, [navigation, session]);
+  }, [confirmAction, navigation, session]);
 
-  function leaveWithoutSaving() {
-    session.discardPendingValue();
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  return (
-    blockedAction && (
-      <Dialog
-        title="Your changes are not saved"
-        message="Stay to try again or to copy your text. If you leave now, the latest changes will be lost."
-        actions={[
-          { label: 'Leave without saving', variant: 'danger', onPress: leaveWithoutSaving },
-        ]}
-        closeLabel="Keep editing"
-        onClose={() => setBlockedAction(null)}
-      />
-    )
-  );
+  return dialog;
 }

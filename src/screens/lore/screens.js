@@ -1,4 +1,3 @@
-import { MEDITATION_ROUTE } from '../../constants/practice.js';
 import { ROUTES } from '../../constants/routes.js';
 import { EntryScreen } from './entry/EntryScreen.js';
 import { EntryListScreen } from './list/EntryListScreen.js';
@@ -11,5 +10,5 @@ export const LORE_SCREENS = {
   [ROUTES.entryList]: EntryListScreen,
   [ROUTES.ragnarok]: RagnarokScreen,
   [ROUTES.realms]: RealmsScreen,
-  [MEDITATION_ROUTE]: MeditationScreen,
+  [ROUTES.meditation]: MeditationScreen,
 };

@@ -1,28 +1,15 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
 
-import { Dialog } from '../../components/Dialog.js';
+import { useLeaveConfirmation } from '../../components/useLeaveConfirmation.js';
 
 /** While mounted, it asks before the header, a gesture or Android's back button leaves the screen. */
 export function LeaveQuizGuard() {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
-
-  function leaveQuiz() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  return (
-    blockedAction && (
-      <Dialog
-        title="Leave the quiz?"
-        message="Your answers so far will not be kept."
-        actions={[{ label: 'Leave quiz', variant: 'danger', onPress: leaveQuiz }]}
-        closeLabel="Keep playing"
-        onClose={() => setBlockedAction(null)}
-      />
-    )
-  );
+  const { confirmAction, dialog } = useLeaveConfirmation({
+    title: 'Leave the quiz?',
+    message: 'Your answers so far will not be kept.',
+    leaveLabel: 'Leave quiz',
+    closeLabel: 'Keep playing',
+  });
+  usePreventRemove(true, ({ data }) => confirmAction(data.action));
+  return dialog;
 }

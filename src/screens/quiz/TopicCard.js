@@ -6,11 +6,11 @@ import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
 import { ListCard } from '../../components/ListCard.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import {
-  QUIZ_ATTEMPT_ROUTE,
   QUIZ_QUESTION_COUNT,
   QUIZ_TOPIC_DETAILS,
   QUIZ_TOPIC_LABELS,
 } from '../../constants/quiz.js';
+import { ROUTES } from '../../constants/routes.js';
 import { SPACING } from '../../constants/theme.js';
 
 /** result is the topic's row from listQuizResults, if it has been played. */
@@ -25,7 +25,7 @@ export function TopicCard({ topic, result }) {
       title={title}
       subtitle={summary}
       label={`${title} quiz, ${bestText ?? summary}`}
-      onPress={() => navigation.navigate(QUIZ_ATTEMPT_ROUTE, { topic })}
+      onPress={() => navigation.navigate(ROUTES.quizAttempt, { topic })}
     >
       {result && (
         <View style={styles.best}>

@@ -20,6 +20,7 @@ export async function eraseAllData(runtime) {
   const steps = [
     () => vacuumDatabase(userDatabase),
     () => services.notifications.cancelAll(),
+    () => services.notifications.dismissAll(),
     () => services.files.deleteTemporaryFiles(),
     // Last, because it returns the app to its introduction.
     () => settingsStore.getState().resetSettings(),

@@ -46,6 +46,9 @@ export const notifications = {
 
   cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
+  /** Removes delivered reminders from the notification tray. */
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   async schedule({ id, title, body, data, triggerTime }) {
     await createChannel();
     await Notifications.scheduleNotificationAsync({

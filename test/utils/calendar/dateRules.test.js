@@ -2,7 +2,8 @@ import { SEASON_KINDS } from '../../../src/constants/calendar.js';
 import { describeDateRule, getObservanceStart } from '../../../src/utils/calendar/dateRules.js';
 import { getYear } from '../../../src/utils/calendar/gregorianDates.js';
 import { getLocalDate } from '../../../src/utils/calendar/localDate.js';
-import { buildAstroDates, readFixtureRows } from '../../support/calendarData.js';
+import { buildAstroDates } from '../../support/calendarData.js';
+import { readFixtureRows } from '../../support/readFixtureRows.js';
 import { describeInMainTimeZones } from '../../support/timeZones.js';
 
 // The fixture's second column is for Berlin, whose clocks agree with Oslo's.
@@ -20,7 +21,7 @@ function getSeasonRule(kind) {
 
 describeInMainTimeZones((timeZone) => {
   test('puts each solstice and equinox from 2024 to 2035 on its local date', () => {
-    const rows = readFixtureRows('seasonDates');
+    const rows = readFixtureRows('calendar/seasonDates');
 
     expect(rows.map(([kind, date]) => getStartDate(getSeasonRule(kind), getYear(date)))).toEqual(
       rows.map((row) => row[SEASON_COLUMNS[timeZone]]),
@@ -28,7 +29,7 @@ describeInMainTimeZones((timeZone) => {
   });
 
   test('puts the four lunar feasts on the local dates of their reference full moons', () => {
-    const rows = readFixtureRows('lunarFeasts');
+    const rows = readFixtureRows('calendar/lunarFeasts');
 
     expect(
       rows.map(([year]) =>

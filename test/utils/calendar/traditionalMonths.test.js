@@ -9,11 +9,8 @@ import {
   getTraditionalDate,
   listTraditionalMonths,
 } from '../../../src/utils/calendar/traditionalMonths.js';
-import {
-  buildAstroDates,
-  localDateArbitrary,
-  readFixtureRows,
-} from '../../support/calendarData.js';
+import { buildAstroDates, localDateArbitrary } from '../../support/calendarData.js';
+import { readFixtureRows } from '../../support/readFixtureRows.js';
 import { describeInMainTimeZones } from '../../support/timeZones.js';
 
 function computeTraditionalDate(calendarSystem, localDate) {
@@ -27,7 +24,7 @@ function computeTraditionalDate(calendarSystem, localDate) {
 
 describeInMainTimeZones(() => {
   test('starts each Icelandic month on its reference date', () => {
-    const monthStarts = readFixtureRows('icelandicMonths')
+    const monthStarts = readFixtureRows('calendar/icelandicMonths')
       .flatMap(([_year, ...dates]) =>
         dates.map((date, index) => ({ date, monthName: ICELANDIC_MONTHS[index].name })),
       )
@@ -52,7 +49,7 @@ describeInMainTimeZones(() => {
     ['anglosaxon', 'angloSaxonMonths'],
     ['celtic', 'colignyMonths'],
   ])('starts each %s month on its reference date', (calendarSystem, fixtureName) => {
-    const rows = readFixtureRows(fixtureName);
+    const rows = readFixtureRows(`calendar/${fixtureName}`);
 
     expect(
       rows.map(([_year, _name, date]) => computeTraditionalDate(calendarSystem, date)),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { searchContent } from '../../../src/utils/database/searchRepository.js';
 import { groupSearchResults } from '../../../src/utils/search/groupSearchResults.js';

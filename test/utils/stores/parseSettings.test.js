@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_SETTINGS } from '../../../src/constants/settings.js';
 import { parseSettings } from '../../../src/utils/stores/parseSettings.js';

@@ -3,6 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button.js';
+import { DeleteButton } from '../../../components/DeleteButton.js';
 import { Screen, ScreenScrollView } from '../../../components/Screen.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { MAX_EVENT_NOTE_LENGTH, MAX_EVENT_TITLE_LENGTH } from '../../../constants/calendar.js';
@@ -13,7 +14,6 @@ import {
   eventSchema,
 } from '../../../utils/calendar/eventSchema.js';
 import { StackedCard } from '../StackedCard.js';
-import { DeleteEventButton } from './DeleteEventButton.js';
 import { DiscardGuard } from './DiscardGuard.js';
 import { EventDateFields } from './EventDateFields.js';
 import { EventReminderFields } from './EventReminderFields.js';
@@ -67,7 +67,14 @@ export function EventForm({ event, isNew = false }) {
           limit={MAX_EVENT_NOTE_LENGTH}
           cleanText={cleanEventNote}
         />
-        {!isNew && <DeleteEventButton title={event.title} onDelete={deleteEvent} />}
+        {!isNew && (
+          <DeleteButton
+            hasLabel
+            noun="event"
+            message={`“${event.title}” and its reminders will be removed. This cannot be undone.`}
+            onDelete={deleteEvent}
+          />
+        )}
       </ScreenScrollView>
       <DiscardGuard control={control} isFinishedRef={isFinishedRef} />
     </Screen>

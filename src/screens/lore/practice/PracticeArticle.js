@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button.js';
 import { DetailHeading } from '../../../components/DetailHeading.js';
 import { Prose } from '../../../components/Prose.js';
 import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
-import { MEDITATION_ROUTE } from '../../../constants/practice.js';
+import { ROUTES } from '../../../constants/routes.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useSpeech, useSpeechState } from '../../../utils/hooks/useSpeech.js';
 import { getEntryOverline } from '../../../utils/lore/describeEntry.js';
@@ -21,7 +21,7 @@ function BeginButton({ entry }) {
       <Button
         label="Begin meditation"
         icon="play"
-        onPress={() => navigation.navigate(MEDITATION_ROUTE, { entryId: entry.id })}
+        onPress={() => navigation.navigate(ROUTES.meditation, { entryId: entry.id })}
       />
       <AppText preset="caption" color="textSecondary" align="center">
         {`${entry.steps.length} steps · about ${estimateMinutes(entry.steps)} minutes`}

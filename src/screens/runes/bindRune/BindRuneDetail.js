@@ -10,7 +10,7 @@ import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
 import { BindRuneArtwork } from './BindRuneArtwork.js';
-import { DeleteButton } from './DeleteButton.js';
+import { DeleteBindRuneButton } from './DeleteBindRuneButton.js';
 import { RuneBadge } from './RuneBadge.js';
 import { ShareButton } from './ShareButton.js';
 
@@ -20,7 +20,7 @@ export function BindRuneDetail({ bindRune, onEdit }) {
   const { data: runes } = useContentQuery(listRunes, 'elder');
   const actions = (
     <>
-      <DeleteButton bindRune={bindRune} />
+      <DeleteBindRuneButton bindRune={bindRune} />
       <ShareButton getBindRune={() => bindRune} />
       <FavouriteButton target={{ targetType: 'bindRune', targetId: id, label: name }} />
     </>
