@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const FEATURES = [
@@ -23,9 +23,11 @@ const PURE_DIRECTORIES = [
   'backup',
   'calendar',
   'compass',
+  'geometry',
   'journal',
   'lore',
   'names',
+  'text',
   'practice',
   'quiz',
   'runes',
@@ -58,6 +60,14 @@ export default defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }],
     },

@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [--device phone|small|largeText|tablet] [feature ...]
-// Each file in screenshots/ exports `scenes`: [{ parameters?, settings?, run(page, capture) }].
+// Each file in screenshots/ exports `scenes`: [{ parameters?, settings?, run(page, captureState) }].
 import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -25,12 +25,12 @@ const browser = await launchChromium();
 const { url, stopServer } = await startDevServer();
 
 async function captureScene({ run, ...options }, feature, deviceName) {
-  const { page, problems } = await openApp(browser, url, {
+  const { page, errors } = await openApp(browser, url, {
     device: DEVICES[deviceName],
     ...options,
   });
 
-  async function capture(name) {
+  async function captureState(name) {
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
@@ -41,17 +41,17 @@ async function captureScene({ run, ...options }, feature, deviceName) {
     }
   }
 
-  await run(page, capture).catch((error) => problems.push(error.message));
+  await run(page, captureState).catch((error) => errors.push(error.message));
   await page.context().close();
-  return problems;
+  return errors;
 }
 
 for (const deviceName of values.device ?? Object.keys(DEVICES)) {
   for (const feature of features) {
     const { scenes } = await import(`./screenshots/${feature}.js`);
     for (const scene of scenes) {
-      for (const problem of await captureScene(scene, feature, deviceName)) {
-        console.error(`${deviceName}/${feature}: ${problem}`);
+      for (const error of await captureScene(scene, feature, deviceName)) {
+        console.error(`${deviceName}/${feature}: ${error}`);
         process.exitCode = 1;
       }
     }

@@ -1,8 +1,8 @@
 // Renders the app's mark to the PNG files that app.json names. Run it after changing the mark.
+import { launchChromium } from './browser/launchChromium.js';
 import { LANDSCAPE_COLORS } from '../src/constants/artwork.js';
 import { DARK_COLORS, LIGHT_COLORS } from '../src/constants/theme.js';
 import { APP_MARK_VIEW_BOX, buildAppMarkPaths } from '../src/utils/runes/buildAppMarkPaths.js';
-import { launchChromium } from './browser/launchChromium.js';
 
 const NIGHT_SKY = `linear-gradient(${LANDSCAPE_COLORS.dark.skyTop}, ${LANDSCAPE_COLORS.dark.skyBottom})`;
 // Android masks an adaptive icon to a circle two thirds as wide.

@@ -173,7 +173,7 @@
   title: Tynwald Day
   altNames: [Laa Tinvaal, Old Midsummer Day]
   emblem: stone-throne
-  rule: fixed:07-05
+  rule: working_day:07-05
   durationDays: 1
   summary: The Manx open-air assembly at Old Midsummer
   description: |

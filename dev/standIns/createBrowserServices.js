@@ -3,6 +3,7 @@ import { createBrowserDatabases } from './databases.js';
 import { browserDatePicker } from './datePicker.js';
 import { createBrowserFiles } from './files.js';
 import { createBrowserHeading } from './heading.js';
+import { browserKeepAwake } from './keepAwake.js';
 import { createBrowserNotifications } from './notifications.js';
 import { browserSharing } from './sharing.js';
 import { createBrowserSpeech } from './speech.js';
@@ -16,6 +17,7 @@ export function createBrowserServices(deviceServices) {
     datePicker: browserDatePicker,
     files: createBrowserFiles(),
     heading: createBrowserHeading(),
+    keepAwake: browserKeepAwake,
     notifications: createBrowserNotifications(),
     sharing: browserSharing,
     speech: createBrowserSpeech(deviceServices.speech),

@@ -1,7 +1,7 @@
 import { migrateUserDatabase } from '../../src/utils/database/migrateUserDatabase.js';
 import { getUrlParameter, hasScenario } from '../scenario.js';
 
-// Each file in sampleData/ exports insertSampleData(connection). /?sample=journal,progress loads two.
+// Each file in sampleData/ exports insertSampleData(connection). /?sample=journal,reading loads two.
 const sampleModules = require.context('../sampleData', false, /\.js$/);
 
 async function openSampleConnection(deviceDatabases, sampleNames) {
@@ -27,7 +27,7 @@ export function createBrowserDatabases(deviceDatabases) {
       if (hasScenario('startupFailure')) {
         throw new Error('database or disk is full');
       }
-      if (hasScenario('damagedDatabase')) {
+      if (hasScenario('corruptDatabase')) {
         throw new Error('database disk image is malformed');
       }
       const sampleNames = getUrlParameter('sample')?.split(',');

@@ -21,7 +21,7 @@ export function createBrowserFiles() {
   return {
     pickTextFile,
     shareTextFile,
-    // The damagedDatabase scenario has no file, and a browser keeps no temporary ones.
+    // The corruptDatabase scenario has no file, and a browser keeps no temporary ones.
     shareUserDatabaseFile: () => shareTextFile({ fileName: 'runestead-damaged.db', text: '' }),
     async deleteUserDatabaseFile() {
       const url = new URL(window.location.href);

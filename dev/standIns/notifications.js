@@ -37,6 +37,9 @@ export function createBrowserNotifications() {
       : (localStorage.getItem(PERMISSION_STORAGE_KEY) ?? 'undetermined');
   }
 
+  const cancelAll = async () =>
+    timeoutIds.splice(0).forEach((timeoutId) => clearTimeout(timeoutId));
+
   return {
     getPermission,
     requestPermission() {
@@ -44,7 +47,8 @@ export function createBrowserNotifications() {
       return getPermission();
     },
     dismissAll: async () => {},
-    cancelAll: async () => timeoutIds.splice(0).forEach((timeoutId) => clearTimeout(timeoutId)),
+    cancelAll,
+    cancelUpcoming: cancelAll,
     async schedule(reminder) {
       const delayMs = reminder.triggerTime - clock.getCurrentTime();
       const notifyListeners = () => tapListeners.forEach((listener) => listener(reminder.data));

@@ -1,5 +1,5 @@
-import { SHARED_IMAGE_WIDTH_PX } from '../../src/utils/device/sharing.js';
 import { downloadFile } from './downloadFile.js';
+import { SHARED_IMAGE_WIDTH_PX } from '../../src/utils/device/sharing.js';
 
 /** Downloads the image, since a desktop browser has no share sheet. */
 export const browserSharing = {

@@ -1,5 +1,5 @@
-import { SETTINGS_STORAGE_KEY } from '../../src/constants/settings.js';
 import { emulateFontScale } from './emulateFontScale.js';
+import { SETTINGS_STORAGE_KEY } from '../../src/constants/settings.js';
 
 export const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 44, bottom: 24 } },
@@ -20,7 +20,7 @@ const DEFAULT_TIMEOUT_MS = 45_000;
 
 /**
  * Opens the app with empty storage. parameters go into the URL (see dev/scenario.js) and settings are
- * stored first. Returns the page and problems, which collects console errors and external requests.
+ * stored first. Returns the page and errors, which collects console errors and external requests.
  */
 export async function openApp(
   browser,
@@ -48,16 +48,16 @@ export async function openApp(
     await context.addInitScript(emulateFontScale, device.fontScale);
   }
 
-  const problems = [];
+  const errors = [];
   const page = await context.newPage();
-  page.on('pageerror', (error) => problems.push(`uncaught error: ${error.message}`));
+  page.on('pageerror', (error) => errors.push(`uncaught error: ${error.message}`));
   page.on(
     'console',
-    (message) => message.type() === 'error' && problems.push(`console error: ${message.text()}`),
+    (message) => message.type() === 'error' && errors.push(`console error: ${message.text()}`),
   );
   context.on('request', (request) => {
     if (request.url().startsWith('http') && !request.url().startsWith(`${serverUrl}/`)) {
-      problems.push(`external request: ${request.url()}`);
+      errors.push(`external request: ${request.url()}`);
     }
   });
 
@@ -68,5 +68,5 @@ export async function openApp(
   );
   // Expo's development badge would cover the first tab.
   await page.addStyleTag({ content: '.__expo_fast_refresh { display: none !important }' });
-  return { page, problems };
+  return { page, errors };
 }

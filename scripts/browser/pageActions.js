@@ -1,3 +1,5 @@
+import { SEARCH_PROMPT } from '../../src/constants/search.js';
+
 // A name is matched exactly if it is a string, and as a pattern if it is a RegExp.
 
 export function pressControl(page, role, name) {
@@ -23,7 +25,7 @@ export function waitForText(page, text) {
 /** Searches from Today and opens the first result whose label matches resultName. */
 export async function openSearchResult(page, query, resultName) {
   await pressButton(page, 'Search');
-  await fillField(page, 'Search lore, runes and notes', query);
+  await fillField(page, SEARCH_PROMPT, query);
   await pressButton(page, resultName);
 }
 

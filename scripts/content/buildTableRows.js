@@ -1,8 +1,9 @@
+import { buildSearchIndex } from './search/buildSearchIndex.js';
+import { listSearchDocuments } from './search/listSearchDocuments.js';
+import { listSpellings } from './search/listSpellings.js';
 import { normalizeSearchText } from '../../src/utils/search/normalizeSearchText.js';
 import { removeReferenceWords } from '../../src/utils/search/parseReference.js';
 import { tokenizeSearchText } from '../../src/utils/search/tokenizeSearchText.js';
-import { buildSearchIndex } from './search/buildSearchIndex.js';
-import { listSearchDocuments } from './search/listSearchDocuments.js';
 
 function pickFields(record, fieldNames) {
   return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName]]));
@@ -24,8 +25,8 @@ function buildWorkRows({ id, collection, texts }) {
 }
 
 function buildWorkNameRows({ id, title, englishTitle, altNames = [] }) {
-  return [title, englishTitle, ...altNames].map((name, rank) => ({
- rank,
+  return listSpellings([title, englishTitle, ...altNames]).map((name, rank) => ({
+    rank,
     name: removeReferenceWords(tokenizeSearchText(name)).join(' '),
     work_id: id,
   }));
@@ -33,7 +34,9 @@ function buildWorkNameRows({ id, title, englishTitle, altNames = [] }) {
 
 // Previous and next run across the texts of a collection.
 function buildChapterRows({ texts }) {
-  const chapters = texts.flatMap((text) => text.chapters.map((chapter) => ({ ...chapter, workId: text.id })));
+  const chapters = texts.flatMap((text) =>
+    text.chapters.map((chapter) => ({ ...chapter, workId: text.id })),
+  );
   return chapters.map((chapter, index) => ({
     ...pickFields(chapter, ['id', 'label', 'heading']),
     work_id: chapter.workId,
@@ -43,11 +46,22 @@ function buildChapterRows({ texts }) {
 }
 
 function buildPassageRows(text, segmentsByPassageId) {
-  const passages = text.chapters.flatMap(({ id, passages }) => passages.map((passage) => ({ ...passage, chapterId: id })));
+  const passages = text.chapters.flatMap(({ id, passages }) =>
+    passages.map((passage) => ({ ...passage, chapterId: id })),
+  );
   return passages.map((passage, index) => {
     const segments = segmentsByPassageId.get(passage.id);
     return {
-      ...pickFields(passage, ['id', 'kind', 'number', 'label', 'citation', 'speaker', 'body', 'note']),
+      ...pickFields(passage, [
+        'id',
+        'kind',
+        'number',
+        'label',
+        'citation',
+        'speaker',
+        'body',
+        'note',
+      ]),
       chapter_id: passage.chapterId,
       segments: segments.some((segment) => segment.entryId) ? JSON.stringify(segments) : null,
       progress: (index + 1) / passages.length,
@@ -60,23 +74,61 @@ function buildEntryRow({ body, ...entry }) {
     ...pickFields(entry, ['id', 'type', 'category', 'tradition', 'title', 'emblem', 'summary']),
     english_name: entry.englishName,
     is_major: Number(entry.isMajor ?? false),
-    search_text: normalizeSearchText([entry.title, entry.englishName, ...entry.altNames, entry.summary].join(' ')),
+    search_text: normalizeSearchText(
+      [entry.title, entry.englishName, ...entry.altNames, entry.summary].join(' '),
+    ),
     body,
     details: JSON.stringify(entry),
   };
 }
 
-const RUNE_SUMMARY_FIELDS = ['id', 'script', 'glyph', 'shortTwigGlyph', 'name', 'transliteration', 'aett', 'group', 'keywords'];
-const OBSERVANCE_SUMMARY_FIELDS = ['id', 'tradition', 'provenance', 'title', 'emblem', 'rule', 'southernRule', 'durationDays', 'feastGroup', 'summary'];
-const SEARCH_RESULT_FIELDS = ['group', 'targetType', 'targetId', 'title', 'subtitle', 'emblem', 'glyph', 'body'];
+const RUNE_SUMMARY_FIELDS = [
+  'id',
+  'script',
+  'glyph',
+  'shortTwigGlyph',
+  'name',
+  'transliteration',
+  'aett',
+  'group',
+  'keywords',
+];
+const OBSERVANCE_SUMMARY_FIELDS = [
+  'id',
+  'tradition',
+  'provenance',
+  'title',
+  'emblem',
+  'rule',
+  'southernRule',
+  'durationDays',
+  'feastGroup',
+  'summary',
+];
+const SEARCH_RESULT_FIELDS = [
+  'group',
+  'targetType',
+  'targetId',
+  'title',
+  'subtitle',
+  'emblem',
+  'glyph',
+  'body',
+];
 
 function buildSearchRows(content) {
   const documents = listSearchDocuments(content);
   const lastIdsByGroup = new Map(documents.map((document, id) => [document.group, id]));
   return {
-    search_document: documents.map((document, id) => ({ id, details: JSON.stringify(pickFields(document, SEARCH_RESULT_FIELDS)) })),
+    search_document: documents.map((document, id) => ({
+      id,
+      details: JSON.stringify(pickFields(document, SEARCH_RESULT_FIELDS)),
+    })),
     search_group: [...lastIdsByGroup].map(([name, lastId]) => ({ name, last_document_id: lastId })),
-    search_prefix: [...buildSearchIndex(documents)].map(([prefix, postings]) => ({ prefix, postings: JSON.stringify(postings) })),
+    search_prefix: [...buildSearchIndex(documents)].map(([prefix, postings]) => ({
+      prefix,
+      postings: JSON.stringify(postings),
+    })),
   };
 }
 

@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { EMBLEMS } from '../../src/constants/emblems.js';
-import { CATEGORY_LABELS_BY_TYPE } from '../../src/constants/lore.js';
 import { compileEntry, convertNameToEntry } from './lore/compileEntry.js';
 import { compileObservance } from './lore/compileObservance.js';
 import { compileRune } from './lore/compileRune.js';
@@ -14,6 +12,8 @@ import { observanceSchema } from './schemas/observanceSchema.js';
 import { quizQuestionSchema } from './schemas/quizQuestionSchema.js';
 import { runeSchema } from './schemas/runeSchema.js';
 import { loadWorks } from './texts/loadWorks.js';
+import { EMBLEMS } from '../../src/constants/emblems.js';
+import { CATEGORY_LABELS_BY_TYPE } from '../../src/constants/lore.js';
 
 const ENTRY_TYPES = Object.keys(CATEGORY_LABELS_BY_TYPE);
 
@@ -26,12 +26,16 @@ function compareEntries(first, second) {
 
 /** Reads, validates and cross-references a content directory. Throws a ContentError at the first fault. */
 export async function loadContent(contentDirectory) {
-  const readRecords = (directoryName, schema) => readYamlRecords(path.join(contentDirectory, directoryName), schema);
+  const readRecords = (directoryName, schema) =>
+    readYamlRecords(path.join(contentDirectory, directoryName), schema);
 
   const works = loadWorks(path.join(contentDirectory, 'texts'));
   const texts = works.flatMap((work) => work.texts);
   const passages = texts.flatMap((text) => text.chapters).flatMap((chapter) => chapter.passages);
-  const entryRecords = [...readRecords('entries', entrySchema), ...readRecords('names', nameSchema).map(convertNameToEntry)];
+  const entryRecords = [
+    ...readRecords('entries', entrySchema),
+    ...readRecords('names', nameSchema).map(convertNameToEntry),
+  ];
   const runeRecords = readRecords('runes', runeSchema);
 
   const resolver = createReferenceResolver({
@@ -39,8 +43,13 @@ export async function loadContent(contentDirectory) {
     entries: entryRecords.map((record) => record.data),
     runes: runeRecords.map((record) => record.data),
   });
-  Object.values(EMBLEMS).forEach((name) => resolver.registerEmblem(name, 'src/constants/emblems.js'));
-  for (const { emblem, location } of [...texts, ...works.flatMap((work) => work.collection ?? [])]) {
+  Object.values(EMBLEMS).forEach((name) =>
+    resolver.registerEmblem(name, 'src/constants/emblems.js'),
+  );
+  for (const { emblem, location } of [
+    ...texts,
+    ...works.flatMap((work) => work.collection ?? []),
+  ]) {
     resolver.registerEmblem(emblem, location);
   }
 
@@ -48,11 +57,15 @@ export async function loadContent(contentDirectory) {
     works,
     segmentsByPassageId: linkPassages(passages, entryRecords),
     dailyPassages: texts.flatMap(({ id, dailyStanzas = [], location }) =>
-      dailyStanzas.map((stanzaNumber) => resolver.resolvePassage(`${id}/${stanzaNumber}`, location)),
+      dailyStanzas.map((stanzaNumber) =>
+        resolver.resolvePassage(`${id}/${stanzaNumber}`, location),
+      ),
     ),
     entries: entryRecords.map((record) => compileEntry(record, resolver)).sort(compareEntries),
     runes: runeRecords.map((record) => compileRune(record, resolver)),
-    observances: readRecords('observances', observanceSchema).map((record) => compileObservance(record, resolver)),
+    observances: readRecords('observances', observanceSchema).map((record) =>
+      compileObservance(record, resolver),
+    ),
     quizQuestions: readRecords('quiz', quizQuestionSchema).map(({ data, location }) => ({
       ...data,
       link: resolver.resolveLink(data.link, location),

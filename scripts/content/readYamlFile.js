@@ -14,7 +14,9 @@ function checkFontCoverage(document, locateOffset) {
   visit(document, {
     Scalar(_key, node, ancestors) {
       const fieldName = ancestors.findLast((ancestor) => ancestor.key)?.key.value;
-      const message = findFontError(String(node.value), { allowsRunes: RUNE_FIELD_NAME.test(fieldName) });
+      const message = findFontError(String(node.value), {
+        shouldAllowRunes: RUNE_FIELD_NAME.test(fieldName),
+      });
       if (message) {
         throw new ContentError(locateOffset(node.range[0]), `${fieldName}: ${message}`);
       }
@@ -57,7 +59,10 @@ export function readYamlRecords(directory, recordSchema) {
     file.data.forEach((data, index) => {
       const location = file.getLocation([index]);
       if (recordsById.has(data.id)) {
-        throw new ContentError(location, `id "${data.id}" duplicates ${recordsById.get(data.id).location}`);
+        throw new ContentError(
+          location,
+          `id "${data.id}" duplicates ${recordsById.get(data.id).location}`,
+        );
       }
       recordsById.set(data.id, { data, location });
     });

@@ -9,36 +9,36 @@ import {
 export const scenes = [
   {
     parameters: { sample: 'bindRunes' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Runes');
       await pressControl(page, 'radio', 'Bind Rune');
-      await capture('empty');
+      await captureState('empty');
       for (const runeName of ['Tiwaz', 'Ansuz', 'Ingwaz']) {
         await pressControl(page, 'checkbox', runeName);
       }
       await fillField(page, 'Bind rune name', 'Steady voice');
       await pressControl(page, 'radio', 'Adjust Ansuz');
-      await capture('editor');
+      await captureState('editor');
       await pressButton(page, 'Share');
-      await capture('share');
+      await captureState('share');
       await pressButton(page, 'Close');
       await scrollPage(page, 610);
-      await capture('saved-list');
+      await captureState('saved-list');
       await scrollPage(page, 560);
-      await capture('formulas');
+      await captureState('formulas');
       await pressButton(page, /^Protection/);
-      await capture('formula');
+      await captureState('formula');
       await pressButton(page, 'Close');
       await pressButton(page, /^For Sigríðr/);
-      await capture('detail');
+      await captureState('detail');
       await pressButton(page, 'Delete bind rune');
-      await capture('delete');
+      await captureState('delete');
       await pressButton(page, 'Cancel');
       await pressButton(page, 'Edit');
-      await capture('edit');
+      await captureState('edit');
       await pressControl(page, 'switch', 'Mirror Laguz');
       await pressButton(page, 'Back');
-      await capture('discard');
+      await captureState('discard');
     },
   },
 ];

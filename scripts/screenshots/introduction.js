@@ -3,13 +3,13 @@ import { pressButton, waitForText } from '../browser/pageActions.js';
 export const scenes = [
   {
     settings: { hasSeenIntroduction: false },
-    async run(page, capture) {
+    async run(page, captureState) {
       await waitForText(page, 'The Eddas and sagas');
-      await capture('welcome');
+      await captureState('welcome');
       await pressButton(page, 'Next');
-      await capture('calendar');
+      await captureState('calendar');
       await pressButton(page, 'Next');
-      await capture('privacy');
+      await captureState('privacy');
     },
   },
 ];

@@ -2,43 +2,43 @@ import { fillField, openTab, pressButton, waitForText } from '../browser/pageAct
 
 export const scenes = [
   {
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Journal');
       await waitForText(page, 'No entries yet');
-      await capture('empty');
+      await captureState('empty');
       await pressButton(page, 'Write an entry');
-      await capture('editor-new');
+      await captureState('editor-new');
       await pressButton(page, 'Back');
       await pressButton(page, 'Today’s stanza');
       await page.getByRole('textbox', { name: 'Add a tag' }).click();
-      await capture('editor-stanza');
+      await captureState('editor-stanza');
       await fillField(page, 'Title', 'A title that runs on and on, '.repeat(5));
-      await capture('editor-limit');
+      await captureState('editor-limit');
     },
   },
   {
     parameters: { sample: 'journal', scenario: 'noteWriteFailure' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Journal');
       await waitForText(page, 'Blót plans');
-      await capture('notice');
+      await captureState('notice');
       await pressButton(page, 'Got it');
-      await capture('list');
+      await captureState('list');
       await fillField(page, 'Search your journal', 'light');
-      await capture('search');
+      await captureState('search');
       await fillField(page, 'Search your journal', 'dragon');
-      await capture('no-matches');
+      await captureState('no-matches');
       await pressButton(page, 'Show all entries');
       await pressButton(page, /^Blót plans/);
-      await capture('editor');
+      await captureState('editor');
       await pressButton(page, 'Delete entry');
-      await capture('delete');
+      await captureState('delete');
       await pressButton(page, 'Cancel');
       await fillField(page, 'Title', 'Blót plans for Þorri');
       await waitForText(page, 'Your changes are not saved');
-      await capture('save-failure');
+      await captureState('save-failure');
       await pressButton(page, 'Back');
-      await capture('unsaved');
+      await captureState('unsaved');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { SEARCH_PROMPT } from '../../src/constants/search.js';
 import {
   fillField,
   openTab,
@@ -6,47 +7,45 @@ import {
   waitForText,
 } from '../browser/pageActions.js';
 
-const SEARCH_LABEL = 'Search lore, runes and notes';
-
 export const scenes = [
   {
     parameters: { sample: 'reading' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Library');
-      await capture('home');
+      await captureState('home');
       await pressButton(page, /^Poetic Edda/);
-      await capture('collection');
+      await captureState('collection');
       await scrollPage(page, 640);
-      await capture('collection-contents');
+      await captureState('collection-contents');
       await pressButton(page, /^Völuspá/);
       await scrollPage(page, 640);
-      await capture('work-contents');
+      await captureState('work-contents');
       await pressButton(page, 'About this text');
-      await capture('about-text');
+      await captureState('about-text');
       await pressButton(page, 'Close');
       await pressButton(page, 'Back');
       await page.waitForTimeout(500);
       await pressButton(page, 'Back');
       await pressButton(page, /^Favourites/);
       await pressButton(page, 'Remove Völuspá 59');
-      await capture('favourites');
+      await captureState('favourites');
     },
   },
   {
-    async run(page, capture) {
+    async run(page, captureState) {
       await openTab(page, 'Library');
       await pressButton(page, /^Favourites/);
-      await capture('favourites-empty');
+      await captureState('favourites-empty');
       await pressButton(page, 'Back');
-      await pressButton(page, SEARCH_LABEL);
-      await capture('search-start');
-      await fillField(page, SEARCH_LABEL, 'thor');
+      await pressButton(page, SEARCH_PROMPT);
+      await captureState('search-start');
+      await fillField(page, SEARCH_PROMPT, 'thor');
       await waitForText(page, 'Lore');
-      await capture('search-results');
-      await fillField(page, SEARCH_LABEL, 'false friend');
-      await capture('search-passages');
-      await fillField(page, SEARCH_LABEL, 'xylophone');
-      await capture('search-no-matches');
+      await captureState('search-results');
+      await fillField(page, SEARCH_PROMPT, 'false friend');
+      await captureState('search-passages');
+      await fillField(page, SEARCH_PROMPT, 'xylophone');
+      await captureState('search-no-matches');
     },
   },
 ];

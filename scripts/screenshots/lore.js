@@ -27,59 +27,59 @@ async function openFilteredEntry(page, text, name) {
 
 export const scenes = [
   {
-    async run(page, capture) {
+    async run(page, captureState) {
       await openSection(page, /^Nine Realms/);
-      await capture('realms');
+      await captureState('realms');
       await goBack(page);
       await pressButton(page, /^Ragnarök/);
-      await capture('ragnarok');
+      await captureState('ragnarok');
       await scrollPage(page, 680);
-      await capture('ragnarok-duels');
+      await captureState('ragnarok-duels');
       await scrollPage(page, 1750);
-      await capture('ragnarok-survivors');
+      await captureState('ragnarok-survivors');
     },
   },
   {
-    async run(page, capture) {
+    async run(page, captureState) {
       await openSection(page, /^Gods/);
-      await capture('list');
+      await captureState('list');
       await fillField(page, FILTER_LABEL, 'zeus');
-      await capture('list-empty');
+      await captureState('list-empty');
       await openFilteredEntry(page, 'thor', /^Þórr/);
-      await capture('entry');
+      await captureState('entry');
       await scrollPage(page, 640);
-      await capture('entry-facts');
+      await captureState('entry-facts');
       await scrollPage(page, 1450);
-      await capture('entry-kin');
+      await captureState('entry-kin');
       await goBack(page);
       await openFilteredEntry(page, 'epona', /^Epona/);
-      await capture('entry-celtic');
+      await captureState('entry-celtic');
       await goBack(page, 2);
       await pressButton(page, /^Names/);
-      await capture('names');
+      await captureState('names');
       await openFilteredEntry(page, 'gudrun', /^Guðrún/);
-      await capture('name');
+      await captureState('name');
     },
   },
   {
-    async run(page, capture) {
+    async run(page, captureState) {
       await openSection(page, /^Meditation/);
-      await capture('practice-list');
+      await captureState('practice-list');
       await openFilteredEntry(page, 'greeting to the day', /^Sigrdrífa/);
       await pressButton(page, 'Hear the words');
       await scrollPage(page, 300);
-      await capture('prayer');
+      await captureState('prayer');
       await goBack(page);
       await openFilteredEntry(page, 'world tree', /^The world tree/);
-      await capture('meditation');
+      await captureState('meditation');
       await pressButton(page, 'Begin meditation');
       await pressControl(page, 'switch', 'Voice');
       await pressButton(page, 'Next step');
-      await capture('meditation-playing');
+      await captureState('meditation-playing');
       while (await page.getByRole('button', { name: 'Next step' }).isVisible()) {
         await pressButton(page, 'Next step');
       }
-      await capture('meditation-end');
+      await captureState('meditation-end');
     },
   },
 ];

@@ -9,32 +9,32 @@ async function openPersonalData(page) {
 export const scenes = [
   {
     parameters: { sample: 'journal,reading' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await openPersonalData(page);
-      await capture('top');
+      await captureState('top');
       await chooseFile(page, 'Import from a file', 'package.json');
       await waitForText(page, 'not a Runestead export');
       await scrollPage(page, 2000);
-      await capture('import-refused');
+      await captureState('import-refused');
       await chooseFile(page, 'Import from a file', 'test/fixtures/backup-v1.json');
       await waitForText(page, 'Import this export?');
-      await capture('import-preview');
+      await captureState('import-preview');
       await pressButton(page, 'Close');
       await pressButton(page, 'Erase all my data');
-      await capture('erase');
+      await captureState('erase');
     },
   },
   {
-    parameters: { scenario: 'damagedDatabase' },
-    async run(page, capture) {
+    parameters: { scenario: 'corruptDatabase' },
+    async run(page, captureState) {
       await waitForText(page, 'Your data file is damaged');
-      await capture('damaged');
+      await captureState('damaged');
       await pressButton(page, 'Continue');
       await openTab(page, 'Journal');
-      await capture('damaged-banner');
+      await captureState('damaged-banner');
       await openTab(page, 'Today');
       await openPersonalData(page);
-      await capture('damaged-file');
+      await captureState('damaged-file');
     },
   },
 ];

@@ -3,19 +3,19 @@ import { pressButton, scrollPage, waitForText } from '../browser/pageActions.js'
 export const scenes = [
   {
     parameters: { sample: 'reading' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButton(page, /^Your progress/);
-      await capture('top');
+      await captureState('top');
       await scrollPage(page, 3000);
-      await capture('bottom');
+      await captureState('bottom');
     },
   },
   {
     parameters: { sample: 'nextLevel' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButton(page, /^Rune of the Day/);
       await waitForText(page, 'Your knowledge grows');
-      await capture('level-up');
+      await captureState('level-up');
     },
   },
 ];

@@ -4,21 +4,21 @@ import { finishQuiz } from '../browser/quizActions.js';
 export const scenes = [
   {
     parameters: { sample: 'reading' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await pressButton(page, 'Quiz');
-      await capture('topics');
+      await captureState('topics');
       await pressButton(page, /^Runes quiz/);
-      await capture('question');
+      await captureState('question');
       await page.getByRole('radio').first().click();
-      await capture('answered');
+      await captureState('answered');
       await pressButton(page, 'Back');
-      await capture('leave');
+      await captureState('leave');
       await pressButton(page, 'Keep playing');
       await pressButton(page, 'Next question');
       await finishQuiz(page, 2);
-      await capture('results');
+      await captureState('results');
       await scrollPage(page, 500);
-      await capture('missed');
+      await captureState('missed');
     },
   },
 ];

@@ -3,16 +3,16 @@ import { waitForText } from '../browser/pageActions.js';
 export const scenes = [
   {
     parameters: { scenario: 'slowStartup' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await page.getByRole('progressbar', { name: 'Opening Runestead' }).waitFor();
-      await capture('splash');
+      await captureState('splash');
     },
   },
   {
     parameters: { scenario: 'startupFailure' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await waitForText(page, 'Runestead could not start');
-      await capture('failure');
+      await captureState('failure');
     },
   },
 ];

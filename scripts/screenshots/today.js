@@ -3,15 +3,15 @@ import { pressButton, scrollPage, waitForText } from '../browser/pageActions.js'
 export const scenes = [
   {
     parameters: { sample: 'reading' },
-    async run(page, capture) {
+    async run(page, captureState) {
       await waitForText(page, 'Stanza of the day');
-      await capture('top');
+      await captureState('top');
       await scrollPage(page, 2000);
-      await capture('bottom');
+      await captureState('bottom');
       await pressButton(page, 'Settings');
-      await capture('settings');
+      await captureState('settings');
       await pressButton(page, /^About Runestead/);
-      await capture('about');
+      await captureState('about');
     },
   },
 ];

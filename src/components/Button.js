@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 const VARIANT_COLORS = {
   primary: { background: 'accent', foreground: 'onAccent' },

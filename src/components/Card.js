@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from './Touchable.js';
 import { RADII, SPACING } from '../constants/theme.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
-import { Touchable } from './Touchable.js';
 
 /** With onPress, the card is a button and needs a label. */
 export function Card({ borderColor = 'border', style, ...props }) {

@@ -1,5 +1,5 @@
-import { EmblemBadge } from './artwork/EmblemBadge.js';
 import { AppText } from './AppText.js';
+import { EmblemBadge } from './artwork/EmblemBadge.js';
 import { Icon } from './Icon.js';
 import { ListCard } from './ListCard.js';
 

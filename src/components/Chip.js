@@ -1,20 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
-/** With isSelected it is a radio button, or a checkbox if role says so. Without, it is a plain button. */
-export function Chip({
-  label,
-  accessibilityLabel = label,
-  icon,
-  isSelected,
-  role,
-  ...touchableProps
-}) {
+/** With isSelected it is a radio button. Without, it is a plain button. */
+export function Chip({ label, accessibilityLabel = label, icon, isSelected, ...touchableProps }) {
   const { colors } = useTheme();
   const color = isSelected ? 'onAccent' : 'textPrimary';
   const pillColors = isSelected
@@ -23,7 +16,7 @@ export function Chip({
   return (
     <Touchable
       label={accessibilityLabel}
-      role={role ?? (isSelected === undefined ? 'button' : 'radio')}
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       style={styles.target}
       {...touchableProps}

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
-import { formatLocalDate } from '../utils/calendar/localDate.js';
-import { useServices } from '../utils/hooks/useRuntime.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { FormField, getInputFrameStyle } from './FormField.js';
 import { Icon } from './Icon.js';
 import { Sheet } from './Sheet.js';
 import { Touchable } from './Touchable.js';
+import { SPACING } from '../constants/theme.js';
+import { formatLocalDate } from '../utils/calendar/localDate.js';
+import { useServices } from '../utils/hooks/useRuntime.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /**
  * mode is "date", with a "YYYY-MM-DD" value, or "time", with "HH:mm". While value is null the field shows
- * placeholder and the picker starts at initialValue. pickerOptions: { maximumDate, startsOnYear }.
+ * placeholder and the picker starts at initialValue. pickerOptions: { maximumDate, shouldStartOnYear }.
  */
 export function DateTimeField({
   label,

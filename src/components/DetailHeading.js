@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
+import { SPACING } from '../constants/theme.js';
 import { InterlaceDivider } from './artwork/InterlaceDivider.js';
 
 /** The centred opening of a detail screen. children appear between the subtitle and the divider. */

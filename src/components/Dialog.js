@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { Overlay } from './Overlay.js';
+import { RADII, SPACING } from '../constants/theme.js';
 
 /** Open for as long as it is mounted. actions is a list of Button props; a closing button follows them. */
 export function Dialog({ artwork, title, message, actions = [], closeLabel = 'Cancel', onClose }) {

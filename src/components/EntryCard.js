@@ -1,6 +1,7 @@
-import { useOpenTarget } from '../utils/hooks/useOpenTarget.js';
 import { EmblemBadge } from './artwork/EmblemBadge.js';
 import { ListCard } from './ListCard.js';
+import { useOpenTarget } from '../utils/hooks/useOpenTarget.js';
+import { joinDetails } from '../utils/text/joinDetails.js';
 
 /** Opens an entry. entry has id, title, englishName, summary, emblem and tradition. */
 export function EntryCard({ entry, color = entry.tradition, ...listCardProps }) {
@@ -8,7 +9,7 @@ export function EntryCard({ entry, color = entry.tradition, ...listCardProps }) 
   return (
     <ListCard
       leading={<EmblemBadge name={entry.emblem} color={color} />}
-      title={[entry.title, entry.englishName].filter(Boolean).join(' · ')}
+      title={joinDetails([entry.title, entry.englishName])}
       subtitle={entry.summary}
       onPress={() => openTarget({ targetType: 'entry', targetId: entry.id })}
       {...listCardProps}

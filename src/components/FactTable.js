@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
+import { SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** facts is [{ label, value }]. Facts without a value are left out. */
 export function FactTable({ facts }) {

@@ -1,5 +1,5 @@
-import { useFavourite } from '../utils/hooks/useFavourite.js';
 import { IconButton } from './IconButton.js';
+import { useFavourite } from '../utils/hooks/useFavourite.js';
 
 /** target is { targetType, targetId, label }. */
 export function FavouriteButton({ target }) {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
+import { AlertText } from './AlertText.js';
 import { AppText } from './AppText.js';
+import { RADII, SPACING } from '../constants/theme.js';
 
 export function getInputFrameStyle(colors, { hasError, isFocused }) {
   const restingBorderColor = isFocused ? colors.accent : colors.border;
@@ -26,11 +27,7 @@ export function FormField({ label, counter, error, style, children }) {
         ) : null}
       </View>
       {children}
-      {error ? (
-        <AppText role="alert" preset="caption" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <AlertText preset="caption">{error}</AlertText> : null}
     </View>
   );
 }

@@ -1,6 +1,6 @@
+import { SegmentedControl } from './SegmentedControl.js';
 import { HEMISPHERE_LABELS } from '../constants/settings.js';
 import { useSetting, useUpdateSettings } from '../utils/hooks/useSetting.js';
-import { SegmentedControl } from './SegmentedControl.js';
 
 const OPTIONS = Object.entries(HEMISPHERE_LABELS).map(([value, label]) => ({ value, label }));
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { RADII } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { RADII } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** color and background are theme tokens. */
 export function IconButton({ icon, color, background, size = 23, style, ...touchableProps }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SPACING } from '../constants/theme.js';
-import { useRuntime } from '../utils/hooks/useRuntime.js';
-import { getLevelProgress } from '../utils/xp/getLevelProgress.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { ProgressBar } from './ProgressBar.js';
+import { SPACING } from '../constants/theme.js';
+import { useRuntime } from '../utils/hooks/useRuntime.js';
+import { getLevelProgress } from '../utils/xp/getLevelProgress.js';
 
 export function LevelCard({ onPress }) {
   const totalXp = useStore(useRuntime().xpStore, (state) => state.totalXp);

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { SPACING } from '../constants/theme.js';
 
 /**
  * A tappable row. leading is usually an EmblemBadge. action is a second control, such as an

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { TextSpan } from './AppText.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** A tappable name inside running text. */
 export function NameLink({ children, onPress }) {

@@ -1,20 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-
-import { ROUTES } from '../constants/routes.js';
-import {
-  describeCountdown,
-  getTraditionLabel,
-  joinDetails,
-} from '../utils/calendar/describeOccurrence.js';
 import { AppText } from './AppText.js';
 import { EmblemBadge } from './artwork/EmblemBadge.js';
 import { ListCard } from './ListCard.js';
-
-export function useOpenOccurrence() {
-  const navigation = useNavigation();
-  return ({ event, startDate }) =>
-    navigation.dispatch(StackActions.push(ROUTES.event, { eventId: event.id, date: startDate }));
-}
+import { describeCountdown, getTraditionLabel } from '../utils/calendar/describeOccurrence.js';
+import { useOpenOccurrence } from '../utils/hooks/useOpenOccurrence.js';
+import { joinDetails } from '../utils/text/joinDetails.js';
 
 /** Opens the event. details replaces the countdown from today and the tradition under the title. */
 export function OccurrenceCard({ occurrence, today, details, ...listCardProps }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText, TextSpan } from './AppText.js';
+import { NameLink } from './NameLink.js';
+import { SectionHeading } from './SectionHeading.js';
 import { SPACING } from '../constants/theme.js';
 import { FONTS } from '../constants/typography.js';
 import { useOpenTarget } from '../utils/hooks/useOpenTarget.js';
 import { useReadingStyle } from '../utils/hooks/useReadingStyle.js';
-import { AppText, TextSpan } from './AppText.js';
-import { NameLink } from './NameLink.js';
-import { SectionHeading } from './SectionHeading.js';
 
 function Segment({ segment, citationFontSize, openTarget }) {
   const { text, entryId, passageId, citation, shortCitation } = segment;
@@ -25,7 +25,7 @@ function Segment({ segment, citationFontSize, openTarget }) {
       role="link"
       aria-label={citation}
       color="accent"
-      onPress={() => openTarget({ targetType: 'passage', targetId: passageId })}
+      onPress={() => openTarget({ targetType: 'passage', targetId: passageId }, { isLookup: true })}
       style={[styles.citation, { fontSize: citationFontSize }]}
     >
       {` [${shortCitation.replace(/ /g, '\u00a0')}]`}

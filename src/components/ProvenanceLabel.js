@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
 import { PROVENANCE_LABELS } from '../constants/lore.js';
 import { RADII, SPACING } from '../constants/theme.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
-import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
 
 const PROVENANCE_ICONS = {
   attested: 'book-outline',

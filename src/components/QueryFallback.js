@@ -1,7 +1,7 @@
-import { EMBLEMS } from '../constants/emblems.js';
 import { EmptyState } from './EmptyState.js';
 import { ErrorState } from './ErrorState.js';
 import { LoadingState } from './LoadingState.js';
+import { EMBLEMS } from '../constants/emblems.js';
 
 /** The state for a query hook without data: failed, not found (null) or loading. subject is like "This rune". */
 export function QueryFallback({ query, subject }) {

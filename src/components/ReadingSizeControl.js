@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText.js';
+import { IconButton } from './IconButton.js';
 import { SPACING } from '../constants/theme.js';
 import { READING_FONT_SIZES } from '../constants/typography.js';
 import { useReadingStyle } from '../utils/hooks/useReadingStyle.js';
 import { useUpdateSettings } from '../utils/hooks/useSetting.js';
-import { AppText } from './AppText.js';
-import { IconButton } from './IconButton.js';
 
 export function ReadingSizeControl() {
   const readingStyle = useReadingStyle();

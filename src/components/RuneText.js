@@ -1,5 +1,5 @@
-import { FONTS } from '../constants/typography.js';
 import { AppText, TextSpan } from './AppText.js';
+import { FONTS } from '../constants/typography.js';
 
 const SCRIPT_RUNS = /[\u1680-\u169f]+|[\u16a0-\u16ff]+|[^\u1680-\u16ff]+/g;
 

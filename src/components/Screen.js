@@ -2,26 +2,26 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenHeader } from './ScreenHeader.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
-import { ScreenHeader } from './ScreenHeader.js';
 
-// Leaves room for a field's error message between the field and the keyboard.
+// Reserves space for a field's error message between the field and the keyboard.
 const KEYBOARD_CLEARANCE = 56;
 
-/** The padding of scrolling content. A tab needs no bottom inset, because the tab bar has it. */
-export function useContentPadding({ isTab = false } = {}) {
+/** The padding of scrolling content. With hasBottomBar, the bar below it has the bottom inset. */
+export function useContentPadding({ hasBottomBar = false } = {}) {
   const insets = useSafeAreaInsets();
   return {
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.tiny,
-    paddingBottom: SPACING.section + (isTab ? 0 : insets.bottom),
+    paddingBottom: SPACING.section + (hasBottomBar ? 0 : insets.bottom),
   };
 }
 
 /** The scrolling body of a screen. With hasInputs it keeps the focused field above the keyboard. */
-export function ScreenScrollView({ isTab, hasInputs, contentStyle, ...scrollViewProps }) {
-  const contentPadding = useContentPadding({ isTab });
+export function ScreenScrollView({ hasBottomBar, hasInputs, contentStyle, ...scrollViewProps }) {
+  const contentPadding = useContentPadding({ hasBottomBar });
   const props = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, contentPadding, contentStyle],

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { SPACING } from '../constants/theme.js';
 
 /** A tab has a large title; any other screen has a back button. title is a string or an element. */
 export function ScreenHeader({ title, isTab, actions }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppTextInput } from './AppTextInput.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
+import { MAX_COMPACT_FONT_SCALE, RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** label is also the placeholder. */
 export function SearchField({ label, value, onChangeText, style, ...inputProps }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
+import { SPACING } from '../constants/theme.js';
 
 /** trailing is an element at the right, such as a ProvenanceLabel or a count. */
 export function SectionHeading({ children, trailing, style }) {

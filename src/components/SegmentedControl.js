@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADII } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
+import { RADII } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** options is [{ value, label }]. The segments scroll sideways if their labels do not fit. */
 export function SegmentedControl({ label, options, value, onChange, style }) {

@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/theme.js';
-import { useServices } from '../utils/hooks/useRuntime.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
+import { AlertText } from './AlertText.js';
 import { AppText } from './AppText.js';
+import { RADII, SPACING } from '../constants/theme.js';
 import { InterlaceDivider } from './artwork/InterlaceDivider.js';
 import { Button } from './Button.js';
+import { useServices } from '../utils/hooks/useRuntime.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** The content of a Sheet that shows children on a framed card and shares that card as a PNG. */
 export function SharePreview({ children }) {
@@ -47,9 +48,7 @@ export function SharePreview({ children }) {
         </View>
       </View>
       {status === 'failed' && (
-        <AppText role="alert" color="danger" align="center">
-          The image could not be shared. Please try again.
-        </AppText>
+        <AlertText align="center">The image could not be shared. Please try again.</AlertText>
       )}
       <Button
         label="Share image"

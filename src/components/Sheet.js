@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** A bottom sheet, open for as long as it is mounted. iOS shows one Overlay at a time. */
 export function Sheet({ title, onClose, children }) {

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 
-import { useSpeech, useSpeechState } from '../utils/hooks/useSpeech.js';
 import { IconButton } from './IconButton.js';
+import { useSpeech, useSpeechState } from '../utils/hooks/useSpeech.js';
 
 /** Speaks texts in order, or stops them. */
 export function SpeechButton({ texts, ...buttonProps }) {

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.js';
+import { SPACING } from '../constants/theme.js';
 
 /** The centred layout that empty and error states share. children are the next steps. */
 export function StateMessage({ artwork, title, message, children }) {

@@ -1,9 +1,9 @@
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { SPACING } from '../constants/theme.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
+import { SPACING } from '../constants/theme.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 /** The whole row is the control, so the Switch itself takes no touches. */
 export function SwitchRow({ leading, label, description, value, isDisabled, onChange }) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppTextInput } from './AppTextInput.js';
 import { FormField, getInputFrameStyle } from './FormField.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 export function TextField({ label, counter, error, onBlur, style, inputStyle, ...inputProps }) {
   const { colors } = useTheme();

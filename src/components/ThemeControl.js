@@ -1,6 +1,6 @@
+import { SegmentedControl } from './SegmentedControl.js';
 import { THEME_LABELS } from '../constants/settings.js';
 import { useSetting, useUpdateSettings } from '../utils/hooks/useSetting.js';
-import { SegmentedControl } from './SegmentedControl.js';
 
 const OPTIONS = Object.entries(THEME_LABELS).map(([value, label]) => ({ value, label }));
 

@@ -1,15 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme.js';
-import { useRuntime } from '../utils/hooks/useRuntime.js';
-import { useTheme } from '../utils/hooks/useTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme.js';
+import { useRuntime } from '../utils/hooks/useRuntime.js';
+import { useTheme } from '../utils/hooks/useTheme.js';
 
 const BRIEF_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
@@ -42,7 +43,10 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom + BOTTOM_OFFSET - SPACING.medium }}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View
         entering={ENTERING_ANIMATION}
         style={[
@@ -67,7 +71,7 @@ export function ToastHost() {
           </Touchable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SwitchRow } from './SwitchRow.js';
 import { TRADITION_LABELS } from '../constants/lore.js';
 import { CALENDAR_TRADITIONS } from '../constants/settings.js';
 import { useSetting, useUpdateSettings } from '../utils/hooks/useSetting.js';
 import { useTheme } from '../utils/hooks/useTheme.js';
-import { SwitchRow } from './SwitchRow.js';
 
 /** The dots are also the key to the month grid's colours. */
 export function TraditionSwitches() {

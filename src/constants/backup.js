@@ -29,3 +29,6 @@ export const EXPORT_FILE_TYPES = {
   md: { mimeType: 'text/markdown', UTI: 'net.daringfireball.markdown' },
   db: { mimeType: 'application/octet-stream', UTI: 'public.database' },
 };
+
+// A header value that changes if an editor saves the file in an encoding other than UTF-8.
+export const BACKUP_ENCODING_CHECK = 'þᚠ';

@@ -11,7 +11,7 @@ export const FRAME_RADIUS = 66;
 export const BIND_RUNE_STROKE_WIDTH = 2.6;
 // Runes shrink from this scale until they fit on the stave one below another.
 export const MAX_RUNE_SCALE = 0.58;
-// From this many runes, one-sided runes are paired back to back to save room.
+// From this many runes, one-sided runes are paired back to back to reduce the height.
 export const MIN_PAIRED_LAYER_COUNT = 3;
 // In rune units: how much bare stave a rune keeps beyond its twigs. Without it, Nauthiz at the
 // end of the stave would lose its form.

@@ -49,3 +49,5 @@ export const WEEKDAY_NAMES = [
 
 export const UPCOMING_EVENT_COUNT = 8;
 export const FIRST_WEEKDAY_CHOICES = [1, 0, 6];
+
+export const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;

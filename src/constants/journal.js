@@ -32,6 +32,7 @@ export const STARTER_TAGS = ['dream', 'ritual', 'runes', 'reading', 'gratitude']
 
 // The emblem of a note's link, by the origin's targetType.
 export const ORIGIN_EMBLEMS = {
+  entry: EMBLEMS.meditation,
   passage: EMBLEMS.reading,
   rune: EMBLEMS.runes,
   compassSpin: EMBLEMS.compass,

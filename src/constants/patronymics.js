@@ -57,6 +57,7 @@ export const IRREGULAR_GENITIVES = {
     freya: 'Freyju',
     frigg: 'Friggjar',
     hel: 'Heljar',
+    saga: 'Sögu',
     sif: 'Sifjar',
     skadi: 'Skada',
     skaði: 'Skaða',
@@ -68,9 +69,9 @@ export const IRREGULAR_GENITIVES = {
 
 export const IRREGULAR_EXPLANATION = 'This name has a form that its ending alone does not predict.';
 
-// Modern Icelandic writes Old Norse -r as -ur. The pattern spares names such as Arthur.
+// Modern Icelandic writes Old Norse -r as -ur. The pattern excludes names such as Arthur.
 export const ICELANDIC_ENDING =
-  /([áéíóúýþðæö].*[^aeiouy]|[þð]|[aiu][ln]d|[aiou]l?f|^unn|dag|orm|odd)ur$/i;
+  /([áéíóúýþðæö].*[^aeiouy]|[þð]|[aeiu][lnr]d|all|est|eit|[aiou]l?f|^unn|dag|orm|odd)ur$/i;
 
 // In both lists, the first rule whose pattern matches gives the genitive.
 const FATHER_RULES = [
@@ -125,7 +126,7 @@ const FATHER_RULES = [
 
 const MOTHER_RULES = [
   {
-    pattern: /(^|[^aeiou])a(nn|ll|tl|gn|rn)a$/i,
+    pattern: /(^|[^aeiou])a(nn|ll|tl|gn|rn|ld|lk|fn)a$/i,
     replacement: '$1ö$2u',
     explanation: 'The final -a becomes -u, which turns the a before it into ö.',
   },
@@ -135,7 +136,7 @@ const MOTHER_RULES = [
     explanation: 'A woman’s name in -a ends in -u instead.',
   },
   {
-    pattern: /(ey|ný)$/i,
+    pattern: /(ey|ný|[gd]ny)$/i,
     replacement: '$1jar',
     explanation: 'A woman’s name in -ey or -ný adds -jar.',
   },
@@ -160,7 +161,7 @@ const MOTHER_RULES = [
 const FALLBACK_RULES = [
   {
     // A vowel must remain, or Leo would become "Ls".
-    pattern: /([aeiouyà-ÿ].*[^aeou]|[iy])[aeou]+$/i,
+    pattern: /([aeiouyà-ÿ].*[^aeou]|.[iy])[aeou]+$/i,
     replacement: '$1s',
     explanation: 'No usual Old Norse ending fits, so Runestead drops the last vowel and adds -s.',
   },

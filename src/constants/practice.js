@@ -1,4 +1,4 @@
-// An unhurried pace, for both a voice and a silent reader.
+// A slow rate, for both a voice and a silent reader.
 export const MEDITATION_WORDS_PER_MINUTE = 130;
 
 // One breath in, or one breath out.

@@ -5,9 +5,9 @@ export const MAX_REMINDER_OFFSET_DAYS = 7;
 
 export const NOTIFICATIONS_OFF_MESSAGE = 'Notifications are off — enable in system settings';
 
-export const REFILL_PROMPT = {
+export const RESCHEDULE_PROMPT = {
   id: 'refill-prompt',
   title: 'Keep your reminders coming',
   body: 'Open Runestead so that it can set your next reminders.',
 };
-export const REFILL_PROMPT_DELAY_MS = 60_000;
+export const RESCHEDULE_PROMPT_DELAY_MS = 60_000;

@@ -11,7 +11,7 @@ export const ROUTES = {
   introduction: 'Introduction',
   tabs: 'Tabs',
   work: 'Work', // workId
-  reader: 'Reader', // chapterId or passageId
+  reader: 'Reader', // chapterId or passageId, isLookup?
   search: 'Search',
   favourites: 'Favourites',
   entryList: 'EntryList', // section: gods, creatures, heroes, realms, artefacts, concepts, names or practice

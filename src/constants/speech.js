@@ -30,6 +30,7 @@ export const SPOKEN_NAMES = {
   Eiríkr: 'Erik',
   Leifr: 'Layf',
   Yggdrasil: 'Igdrasil',
+  Einherjar: 'Ayn-heryar',
   Ymir: 'Eemir',
   seiðr: 'sayther',
 };
@@ -39,7 +40,7 @@ export const RESPELLING_RULES = [
   [/([^aeiouyáéíóúýæøöœ])r$/, '$1'],
   [/(n|l)\1$/, '$1'],
   [/þ|ð/g, 'th'],
-  [/j/g, 'y'],
+  [/y?j/g, 'y'],
   [/^h(?=[lnrv])/, ''],
   [/í|ý/g, 'ee'],
   [/ú/g, 'oo'],

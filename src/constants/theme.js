@@ -65,3 +65,5 @@ export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 // Labels inside fixed-size controls stop growing at this system font scale.
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+// A touch that turns into a scroll within this time does not flash a large control.
+export const PRESS_DELAY_MS = 130;

@@ -2,7 +2,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ROUTES } from '../constants/routes.js';
-import { useSetting } from '../utils/hooks/useSetting.js';
 import { CALENDAR_SCREENS } from './calendar/screens.js';
 import { COMPASS_SCREENS } from './compass/screens.js';
 import { IntroductionScreen } from './introduction/IntroductionScreen.js';
@@ -20,6 +19,7 @@ import { SearchScreen } from './search/SearchScreen.js';
 import { AboutScreen } from './settings/AboutScreen.js';
 import { SettingsScreen } from './settings/SettingsScreen.js';
 import { TabNavigator } from './TabNavigator.js';
+import { useSetting } from '../utils/hooks/useSetting.js';
 
 const Stack = createStackNavigator();
 
@@ -42,6 +42,12 @@ const SCREENS = {
   ...RUNE_SCREENS,
 };
 
+// A double tap must not open two editors on one record, or the stale one would overwrite the other.
+const ROUTE_ID_GETTERS = {
+  [ROUTES.noteEditor]: ({ params }) => params?.noteId,
+  [ROUTES.eventEditor]: ({ params }) => params?.eventId,
+};
+
 const FIRST_RUN_SCREENS = { [ROUTES.introduction]: IntroductionScreen };
 
 export function RootNavigator() {
@@ -57,7 +63,7 @@ export function RootNavigator() {
       }}
     >
       {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen key={name} name={name} component={component} getId={ROUTE_ID_GETTERS[name]} />
       ))}
     </Stack.Navigator>
   );

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import { SPEECH_UNAVAILABLE_MESSAGE } from '../constants/speech.js';
 import { loadEmblemPaths } from './database/assetRepository.js';
 import { openContentDatabase } from './database/openContentDatabase.js';
@@ -13,7 +15,7 @@ export async function createRuntime(services) {
   const showError = (message) => toastStore.getState().showToast(message, { isError: true });
 
   const contentDatabase = await openContentDatabase(services.databases);
-  const { userDatabase, isUserDatabaseDamaged } = await openUserDatabase(services.databases);
+  const { userDatabase, isUserDatabaseCorrupt } = await openUserDatabase(services.databases);
   const [emblemPaths, xpStore, settingsStore] = await Promise.all([
     loadEmblemPaths(contentDatabase),
     loadXpStore(userDatabase),
@@ -33,8 +35,10 @@ export async function createRuntime(services) {
     services,
     contentDatabase,
     userDatabase,
-    isUserDatabaseDamaged,
+    isUserDatabaseCorrupt,
     emblemPaths,
+    // The notification permission, which is null until ReminderCoordinator has read it.
+    permissionStore: createStore(() => ({ permission: null })),
     settingsStore,
     speechStore,
     toastStore,

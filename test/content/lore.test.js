@@ -27,24 +27,51 @@ test.each([
 });
 
 test('no two major figures share an emblem', async () => {
-  const sharedEmblems = await database.getAllAsync('SELECT emblem, group_concat(id) AS ids FROM entry WHERE is_major GROUP BY emblem HAVING count(*) > 1');
+  const sharedEmblems = await database.getAllAsync(
+    'SELECT emblem, group_concat(id) AS ids FROM entry WHERE is_major GROUP BY emblem HAVING count(*) > 1',
+  );
 
   expect(sharedEmblems).toEqual([]);
 });
 
 test('the Ragnarök opponents are the six pairs that the sources give, on both sides', async () => {
   const entries = await listDetails(database, 'SELECT details FROM entry');
-  const expectedPairs = [['odin', 'fenrir'], ['vidarr', 'fenrir'], ['thor', 'jormungandr'], ['freyr', 'surtr'], ['tyr', 'garmr'], ['heimdallr', 'loki']];
+  const expectedPairs = [
+    ['odin', 'fenrir'],
+    ['vidarr', 'fenrir'],
+    ['thor', 'jormungandr'],
+    ['freyr', 'surtr'],
+    ['tyr', 'garmr'],
+    ['heimdallr', 'loki'],
+  ];
 
-  const pairs = entries.flatMap((entry) => entry.ragnarokOpponents.map((opponent) => [entry.id, opponent.id]));
+  const pairs = entries.flatMap((entry) =>
+    entry.ragnarokOpponents.map((opponent) => [entry.id, opponent.id]),
+  );
 
-  expect(pairs.sort()).toEqual(expectedPairs.flatMap(([god, foe]) => [[god, foe], [foe, god]]).sort());
+  expect(pairs.sort()).toEqual(
+    expectedPairs
+      .flatMap(([god, foe]) => [
+        [god, foe],
+        [foe, god],
+      ])
+      .sort(),
+  );
 });
 
-test.each(['runes', 'gods', 'creatures', 'realms'])('the longest option is right in under a third of the %s questions', async (topic) => {
-  const questions = await listDetails(database, 'SELECT details FROM quiz_question WHERE topic = ?', [topic]);
+test.each(['runes', 'gods', 'creatures', 'realms'])(
+  'the longest option is right in under a third of the %s questions',
+  async (topic) => {
+    const questions = await listDetails(
+      database,
+      'SELECT details FROM quiz_question WHERE topic = ?',
+      [topic],
+    );
 
-  const guessable = questions.filter(({ answer, wrongAnswers }) => wrongAnswers.every((option) => option.length < answer.length));
+    const guessable = questions.filter(({ answer, wrongAnswers }) =>
+      wrongAnswers.every((option) => option.length < answer.length),
+    );
 
-  expect(guessable.length / questions.length).toBeLessThan(1 / 3);
-});
+    expect(guessable.length / questions.length).toBeLessThan(1 / 3);
+  },
+);

@@ -1,20 +1,30 @@
 import { addDays } from '../../src/utils/calendar/localDate.js';
-import { getChapter, getDailyPassage, getWork, listStanzas } from '../../src/utils/database/textRepository.js';
+import {
+  getChapter,
+  getDailyPassage,
+  getWork,
+  listStanzas,
+} from '../../src/utils/database/textRepository.js';
 import { getContentDatabase } from '../support/databases.js';
 
 const database = getContentDatabase();
 
 async function listLinkedIds(passageId) {
   const { passages } = await getChapter(database, { passageId });
-  return passages.find((passage) => passage.id === passageId).segments.map((segment) => segment.entryId);
+  return passages
+    .find((passage) => passage.id === passageId)
+    .segments.map((segment) => segment.entryId);
 }
 
 test('every chapter of every work opens with a heading and text', async () => {
   const chapterRows = await database.getAllAsync('SELECT id FROM chapter');
 
-  const chapters = await Promise.all(chapterRows.map(({ id }) => getChapter(database, { chapterId: id })));
+  const chapters = await Promise.all(
+    chapterRows.map(({ id }) => getChapter(database, { chapterId: id })),
+  );
 
-  const isComplete = ({ heading, passages }) => heading && passages.length > 0 && passages.every((passage) => passage.body);
+  const isComplete = ({ heading, passages }) =>
+    heading && passages.length > 0 && passages.every((passage) => passage.body);
   expect(chapters.length).toBeGreaterThan(250);
   expect(chapters.filter((chapter) => !isComplete(chapter))).toEqual([]);
 });
@@ -39,17 +49,26 @@ test.each([
 });
 
 test('name links never change the text of a passage', async () => {
-  const rows = await database.getAllAsync('SELECT id, body, segments FROM passage WHERE segments IS NOT NULL');
+  const rows = await database.getAllAsync(
+    'SELECT id, body, segments FROM passage WHERE segments IS NOT NULL',
+  );
 
-  const joinSegments = (json) => JSON.parse(json).map((segment) => segment.text).join('');
+  const joinSegments = (json) =>
+    JSON.parse(json)
+      .map((segment) => segment.text)
+      .join('');
 
   expect(rows.filter((row) => joinSegments(row.segments) !== row.body)).toEqual([]);
 });
 
 test('the man Skaði in Völsunga saga 1 does not link to the goddess', async () => {
-  const { passages } = await getChapter(database, { chapterId: 'volsunga-saga/volsunga-saga/chapter-1' });
+  const { passages } = await getChapter(database, {
+    chapterId: 'volsunga-saga/volsunga-saga/chapter-1',
+  });
 
-  const segments = passages.flatMap((passage) => passage.segments).filter(({ text }) => text.includes('Skaði'));
+  const segments = passages
+    .flatMap((passage) => passage.segments)
+    .filter(({ text }) => text.includes('Skaði'));
 
   expect(new Set(segments.map((segment) => segment.entryId))).toEqual(new Set([undefined]));
 });

@@ -1,6 +1,6 @@
-import { DEVICES } from '../../scripts/browser/openApp.js';
 import { findContrastViolations, findControlViolations } from './auditPage.js';
 import { testEveryScene } from './auditScenes.js';
+import { DEVICES } from '../../scripts/browser/openApp.js';
 
 const THEME_CHANGE_DURATION_MS = 300;
 

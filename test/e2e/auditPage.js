@@ -96,12 +96,12 @@ export function findClippingViolations() {
       const box = element.getBoundingClientRect();
       const controlBox =
         element.closest('button, [role=radio], [role=tab]')?.getBoundingClientRect() ?? box;
-      const leavesScreen =
+      const isOutsideViewport =
         (box.left < -TOLERANCE || box.right > innerWidth + TOLERANCE) &&
         !isInHorizontalScroller(element);
-      const leavesControl =
+      const isOutsideControl =
         box.right > controlBox.right + TOLERANCE || box.bottom > controlBox.bottom + TOLERANCE;
-      return leavesScreen || leavesControl;
+      return isOutsideViewport || isOutsideControl;
     })
     .map((element) => `"${element.textContent.slice(0, 30)}" is clipped`);
 }

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 
-import { openTab, pressButton, pressControl } from '../../scripts/browser/pageActions.js';
 import { testInBrowser } from './testInBrowser.js';
+import { openTab, pressButton, pressControl } from '../../scripts/browser/pageActions.js';
 
 const PNG_WIDTH_OFFSET = 16;
 

@@ -1,3 +1,4 @@
+import { testInBrowser } from './testInBrowser.js';
 import {
   fillField,
   openTab,
@@ -5,7 +6,6 @@ import {
   pressControl,
   waitForText,
 } from '../../scripts/browser/pageActions.js';
-import { testInBrowser } from './testInBrowser.js';
 
 testInBrowser('delivers the reminder of a new event, and opens the event from it', async (page) => {
   await openTab(page, 'Calendar');

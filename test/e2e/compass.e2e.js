@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { pressButton, waitForText } from '../../scripts/browser/pageActions.js';
 import { testInBrowser } from './testInBrowser.js';
+import { pressButton, waitForText } from '../../scripts/browser/pageActions.js';
 
 testInBrowser(
   'a swipe spins the compass, and the reading is kept after a relaunch',

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { testInBrowser } from './testInBrowser.js';
 import { chooseFile } from '../../scripts/browser/chooseFile.js';
 import { fillField, openTab, pressButton, waitForText } from '../../scripts/browser/pageActions.js';
-import { testInBrowser } from './testInBrowser.js';
 
 const BODY = 'Þórr’s toast: ᚠᚢᚦ 🔥';
 

@@ -1,5 +1,5 @@
-import { openTab, pressButton, waitForText } from '../../scripts/browser/pageActions.js';
 import { testInBrowser } from './testInBrowser.js';
+import { openTab, pressButton, waitForText } from '../../scripts/browser/pageActions.js';
 
 testInBrowser('goes from the tree to a realm and on to a cited passage', async (page) => {
   await openTab(page, 'Library');

@@ -1,6 +1,6 @@
+import { testInBrowser } from './testInBrowser.js';
 import { pressButton, waitForText } from '../../scripts/browser/pageActions.js';
 import { finishQuiz } from '../../scripts/browser/quizActions.js';
-import { testInBrowser } from './testInBrowser.js';
 
 testInBrowser('keeps the best score of a finished quiz after a relaunch', async (page) => {
   await pressButton(page, 'Quiz');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { testInBrowser } from './testInBrowser.js';
 import {
   openSearchResult,
   openTab,
@@ -8,7 +9,6 @@ import {
   scrollPage,
   waitForText,
 } from '../../scripts/browser/pageActions.js';
-import { testInBrowser } from './testInBrowser.js';
 
 const SCROLL_DURATION_MS = 1000;
 
@@ -85,4 +85,19 @@ testInBrowser('shares a stanza as a PNG at least 1080 px wide', async (page) => 
 
   const [pngHeader] = await (await download.createReadStream()).toArray();
   assert.ok(pngHeader.readUInt32BE(16) >= 1080);
+});
+
+testInBrowser('opens exactly at a stanza in the middle of a long chapter', async (page) => {
+  await openSearchResult(page, 'havamal 52', /^Hávamál 52,/);
+
+  await assertStanzaIsAtTop(page, 52);
+});
+
+testInBrowser('awards no XP for opening a stanza near the end', async (page) => {
+  await openSearchResult(page, 'havamal 78', /^Hávamál 78,/);
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+
+  await page.reload();
+
+  await waitForText(page, /^0 \/ 50 XP/);
 });

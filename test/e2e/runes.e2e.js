@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 
+import { testInBrowser } from './testInBrowser.js';
 import {
   fillField,
   openTab,
@@ -8,7 +9,6 @@ import {
   pressControl,
   waitForText,
 } from '../../scripts/browser/pageActions.js';
-import { testInBrowser } from './testInBrowser.js';
 
 const PNG_WIDTH_OFFSET = 16;
 

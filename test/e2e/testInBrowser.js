@@ -9,10 +9,10 @@ export function testInBrowser(name, run, appOptions) {
   test(name, async (context) => {
     const browser = await launchChromium();
     context.after(() => browser.close());
-    const { page, problems } = await openApp(browser, process.env.DEV_SERVER_URL, appOptions);
+    const { page, errors } = await openApp(browser, process.env.DEV_SERVER_URL, appOptions);
 
     await run(page);
 
-    assert.deepEqual(problems, []);
+    assert.deepEqual(errors, []);
   });
 }

@@ -1,6 +1,5 @@
 import { loadAsync } from 'expo-font';
 
-import { computeAstroDates } from '../../src/utils/calendar/astro.js';
 import { createFakeClock } from './clock.js';
 import { createFakeDatabases } from './databases.js';
 import { fakeDatePicker } from './datePicker.js';
@@ -12,6 +11,7 @@ import { createFakeNotifications } from './notifications.js';
 import { createFakeRandom } from './random.js';
 import { createFakeSettingsStorage } from './settingsStorage.js';
 import { createFakeSpeech } from './speech.js';
+import { computeAstroDates } from '../../src/utils/calendar/astro.js';
 
 /** settings are the stored settings. Any other option replaces the service of that name. */
 export function createFakeServices({ settings, ...overrides } = {}) {

@@ -1,13 +1,13 @@
-/** The picker is cancelled until a test calls offerFile. sharedFiles collects { fileName, text }. */
+/** The picker is cancelled until a test calls setPickedFile. sharedFiles collects { fileName, text }. */
 export function createFakeFiles() {
-  let offeredFile = null;
+  let pickedFile = null;
   const sharedFiles = [];
   return {
     sharedFiles,
-    offerFile(text, byteCount = Buffer.byteLength(text)) {
-      offeredFile = { byteCount, readText: async () => text };
+    setPickedFile(text, byteCount = Buffer.byteLength(text)) {
+      pickedFile = { byteCount, readText: async () => text };
     },
-    pickTextFile: async () => offeredFile,
+    pickTextFile: async () => pickedFile,
     shareTextFile: async ({ fileName, text }) => void sharedFiles.push({ fileName, text }),
     shareUserDatabaseFile: jest.fn(async () => {}),
     deleteUserDatabaseFile: jest.fn(async () => {}),

@@ -1,12 +1,10 @@
 export function createFakeKeepAwake() {
-  const keepAwake = {
-    isActive: false,
-    async activate() {
-      keepAwake.isActive = true;
+  const activeTags = new Set();
+  return {
+    get isActive() {
+      return activeTags.size > 0;
     },
-    async deactivate() {
-      keepAwake.isActive = false;
-    },
+    activate: async (tag) => void activeTags.add(tag),
+    deactivate: async (tag) => void activeTags.delete(tag),
   };
-  return keepAwake;
 }

@@ -21,6 +21,9 @@ export function createFakeNotifications({
     cancelAll: jest.fn(async () => {
       fake.scheduled = [];
     }),
+    cancelUpcoming: jest.fn(async () => {
+      fake.scheduled = [];
+    }),
     dismissAll: jest.fn(async () => {}),
     schedule: jest.fn(async (reminder) => {
       fake.scheduled.push(reminder);

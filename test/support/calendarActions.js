@@ -1,7 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { saveUserEvent } from '../../src/utils/database/userEventRepository.js';
-import { createFakeDatabases } from '../fakes/databases.js';
 import { buildUserEvent } from './calendarData.js';
 import { openEmptyUserDatabase } from './databases.js';
 import {
@@ -12,6 +10,8 @@ import {
   pressControl,
   renderApp,
 } from './renderApp.js';
+import { saveUserEvent } from '../../src/utils/database/userEventRepository.js';
+import { createFakeDatabases } from '../fakes/databases.js';
 
 export async function openCalendar(options) {
   const services = await renderApp(options);

@@ -1,12 +1,12 @@
 import { date } from 'fast-check';
 
+import { getContentDatabase, openEmptyUserDatabase } from './databases.js';
 import { USER_TRADITION } from '../../src/constants/calendar.js';
 import { DEFAULT_SETTINGS } from '../../src/constants/settings.js';
 import { computeAstroDates } from '../../src/utils/calendar/astro.js';
 import { getLookaheadRange } from '../../src/utils/calendar/buildCalendarDay.js';
 import { listRequiredAstroYears } from '../../src/utils/calendar/occurrences.js';
 import { listObservances } from '../../src/utils/database/observanceRepository.js';
-import { getContentDatabase, openEmptyUserDatabase } from './databases.js';
 
 export const localDateArbitrary = date({
   min: new Date('1900-01-01'),

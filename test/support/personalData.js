@@ -1,14 +1,11 @@
 import fs from 'node:fs';
 
+import { openConnection, openEmptyUserDatabase } from './databases.js';
 import { parseBackup } from '../../src/utils/backup/parseBackup.js';
 import { mergeBackup } from '../../src/utils/database/backupRepository.js';
 import { createFakeDatabases } from '../fakes/databases.js';
-import { openConnection, openEmptyUserDatabase } from './databases.js';
 
 export const BACKUP_TEXT = fs.readFileSync('test/fixtures/backup-v1.json', 'utf8');
-
-const WRITE_PATTERN =
-  /^\s*(BEGIN|COMMIT|INSERT|REPLACE|UPDATE|DELETE|CREATE|ALTER|PRAGMA user_version =)/;
 
 export function buildNote(fields) {
   const createdAt = fields.createdAt ?? '2027-01-10T12:00:00.000Z';
@@ -30,7 +27,7 @@ export function buildBackupText(sections) {
 }
 
 /** Resolves to { connection, userDatabase }, holding the records of backupText. */
-export async function openFilledDatabase(backupText = BACKUP_TEXT) {
+export async function openSeededDatabase(backupText = BACKUP_TEXT) {
   const connection = openConnection();
   const userDatabase = await openEmptyUserDatabase(connection);
   await mergeBackup(userDatabase, parseBackup(backupText));
@@ -40,7 +37,7 @@ export async function openFilledDatabase(backupText = BACKUP_TEXT) {
 /** The databases service for renderApp. Each note needs only the fields that the test is about. */
 export async function createDatabasesWithNotes(notes) {
   const fullNotes = notes.map((note, index) => buildNote({ id: `note-${index}`, ...note }));
-  const { connection } = await openFilledDatabase(buildBackupText({ notes: fullNotes }));
+  const { connection } = await openSeededDatabase(buildBackupText({ notes: fullNotes }));
   return createFakeDatabases(connection);
 }
 
@@ -54,32 +51,4 @@ export async function dumpTables(connection) {
     rowsByTable[name] = await connection.getAllAsync(`SELECT * FROM ${name} ORDER BY rowid`);
   }
   return rowsByTable;
-}
-
-/** Makes each write for which shouldFail(writeIndex) holds reject. Returns restoreWrites(). */
-export function injectWriteFailures(connection, shouldFail = () => true) {
-  const { runAsync, execAsync } = connection;
-  let writeCount = 0;
-  const wrapMethod = (method) => async (sql, params) => {
-    const isFailing = WRITE_PATTERN.test(sql) && shouldFail(writeCount++);
-    if (!isFailing) {
-      return method(sql, params);
-    }
-    if (sql === 'BEGIN') {
-      // Gives the caller's ROLLBACK a transaction to end, so that this error is the one reported.
-      await method(sql);
-    }
-    throw new Error('database or disk is full');
-  };
-  Object.assign(connection, { runAsync: wrapMethod(runAsync), execAsync: wrapMethod(execAsync) });
-  return () => Object.assign(connection, { runAsync, execAsync });
-}
-
-/** Silences console.warn for the tests of the enclosing block, whose failures are logged on purpose. */
-export function silenceWarnings() {
-  let spy;
-  beforeEach(() => {
-    spy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  });
-  afterEach(() => spy.mockRestore());
 }

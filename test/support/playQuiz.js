@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { listDetails } from '../../src/utils/database/queryDetails.js';
 import { getContentDatabase } from './databases.js';
 import { pressButton, pressControl } from './renderApp.js';
+import { listDetails } from '../../src/utils/database/queryDetails.js';
 
 let questionsPromise;
 

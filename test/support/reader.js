@@ -2,28 +2,27 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushEffects, openSearchResult } from './renderApp.js';
 
-const VIEWABILITY_DELAY_MS = 400;
-// The row height and viewport that test/setup.js gives every FlashList.
-const ROW_HEIGHT = 100;
-const VIEWPORT = { width: 390, height: 844 };
+const BLOCK_HEIGHT = 100;
+const VIEWPORT_HEIGHT = 800;
+const SAVE_DELAY_MS = 350;
+
+/** Gives the heading, each passage and the end the same height, since Jest performs no layout. */
+export async function measureReader() {
+  const sendLayout = (element, height) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+  sendLayout(await screen.findByTestId('passage-list'), VIEWPORT_HEIGHT);
+  screen.getAllByTestId('reader-block').forEach((block) => sendLayout(block, BLOCK_HEIGHT));
+  await flushEffects();
+}
 
 export function openHavamal(stanzaNumber) {
   return openSearchResult(`havamal ${stanzaNumber}`, new RegExp(`^Hávamál ${stanzaNumber},`));
 }
 
-export async function waitForViewability() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, VIEWABILITY_DELAY_MS)));
-  await flushEffects();
-}
-
-export async function scrollReaderToRow(rowIndex) {
-  await waitForViewability();
+export async function scrollReaderToPassage(passageIndex) {
   fireEvent.scroll(screen.getByTestId('passage-list'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT },
-      contentSize: { width: VIEWPORT.width, height: 100_000 },
-      layoutMeasurement: VIEWPORT,
-    },
+    nativeEvent: { contentOffset: { y: (passageIndex + 1) * BLOCK_HEIGHT } },
   });
-  await waitForViewability();
+  await act(() => new Promise((resolve) => setTimeout(resolve, SAVE_DELAY_MS)));
+  await flushEffects();
 }

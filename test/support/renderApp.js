@@ -9,6 +9,7 @@ import {
 import { AppState } from 'react-native';
 
 import { App } from '../../App.js';
+import { SEARCH_PROMPT } from '../../src/constants/search.js';
 import { createFakeServices } from '../fakes/createFakeServices.js';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -67,7 +68,7 @@ export async function pickDateTime(fieldName, value) {
 /** Searches from Today and opens the result whose label matches resultName. */
 export async function openSearchResult(query, resultName) {
   await pressButton('Search');
-  await fillField('Search lore, runes and notes', query);
+  await fillField(SEARCH_PROMPT, query);
   const [firstResult] = await screen.findAllByRole('button', { name: resultName });
   await userEvent.press(firstResult);
   await flushEffects();

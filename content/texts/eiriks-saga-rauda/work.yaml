@@ -4,7 +4,7 @@ texts:
     title: Eiríks saga rauða
     shortTitle: Eiríks s.
     englishTitle: The Saga of Eiríkr the Red
-    altNames: [Saga of Erik the Red, Eirik the Red’s Saga, Eric the Red, Eiriks saga rauda, Þorfinns saga karlsefnis, Vinland saga]
+    altNames: [Erik the Red, Saga of Erik the Red, Eirik the Red’s Saga, Eric the Red, Eiriks saga rauda, Þorfinns saga karlsefnis, Vinland saga]
     emblem: drakkar
     chapterCount: 14
     introduction: Outlawed from Iceland, Eiríkr the Red settles a country that he names Greenland to attract followers. His son Leifr stumbles on a land of wild wheat and grapes, and Þorfinnr Karlsefni leads an expedition to settle it, until conflict with the people already there drives him home. The thread through it all is Guðríðr, who sings for a seeress, speaks with her dead husband and bears a son in the new land. Chapter 4 is the fullest description of a seeress at work in the sagas. Written in thirteenth-century Iceland about events around 1000, the saga survives in Hauksbók and Skálholtsbók. Excavations at L’Anse aux Meadows in Newfoundland have confirmed that Norse voyagers reached North America.

@@ -14,7 +14,7 @@ texts:
   - file: 01-voluspa.txt
     title: Völuspá
     englishTitle: The Prophecy of the Seeress
-    altNames: [Voluspa, Voluspo, The Seeress’s Prophecy, The Wise Woman’s Prophecy, The Sibyl’s Prophecy]
+    altNames: [Vsp, Voluspa, Voluspo, The Seeress’s Prophecy, The Wise Woman’s Prophecy, The Sibyl’s Prophecy]
     emblem: vortex
     stanzaCount: 66
     introduction: "Óðinn questions a seeress old enough to have been raised by the first giants, and she tells him everything: how the world was lifted out of emptiness, how the gods fought their first war and broke their oaths, how Baldr dies, and how it all ends in fire and water at Ragnarök. Then she sees the earth rise again, green. She speaks in flashes, to listeners who already knew the stories, so do not worry if much is dark on a first reading. The poem opens the Codex Regius, written in Iceland around 1270, and survives in another version in Hauksbók. It is often dated to about 1000, when Christianity was reaching the north, and Snorri built much of Gylfaginning on it."

@@ -17,7 +17,7 @@ export function getAngle([fromX, fromY], [toX, toY]) {
   return Math.atan2(toY - fromY, toX - fromX);
 }
 
-export function formatPoint(point) {
+function formatPoint(point) {
   return point.map((value) => Number(value.toFixed(1))).join(' ');
 }
 
@@ -27,7 +27,9 @@ function interpolateCurve(controlPoints, fraction) {
   }
   const reducedPoints = controlPoints
     .slice(1)
-    .map((point, index) => point.map((value, axis) => controlPoints[index][axis] * (1 - fraction) + value * fraction));
+    .map((point, index) =>
+      point.map((value, axis) => controlPoints[index][axis] * (1 - fraction) + value * fraction),
+    );
   return interpolateCurve(reducedPoints, fraction);
 }
 
@@ -36,7 +38,11 @@ export function sampleCurve(controlPoints, sampleCount, getWidth) {
   return Array.from({ length: sampleCount }, (_, index) => {
     const fraction = index / (sampleCount - 1);
     const point = interpolateCurve(controlPoints, fraction);
-    return { point, angle: getAngle(point, interpolateCurve(controlPoints, fraction + 0.01)), width: getWidth(fraction) };
+    return {
+      point,
+      angle: getAngle(point, interpolateCurve(controlPoints, fraction + 0.01)),
+      width: getWidth(fraction),
+    };
   });
 }
 
@@ -53,18 +59,24 @@ export function buildLinePath(points) {
 
 /** The outline of the band between two offsets. All bands wind the same way, so overlaps stay filled. */
 export function buildBandPath(samples, firstOffset = -0.5, secondOffset = 0.5) {
-  const edges = [offsetSamples(samples, () => firstOffset), offsetSamples(samples, () => secondOffset).reverse()];
+  const edges = [
+    offsetSamples(samples, () => firstOffset),
+    offsetSamples(samples, () => secondOffset).reverse(),
+  ];
   return `${buildLinePath(edges.flat())}Z`;
 }
 
 export function buildCirclePath([x, y], radius) {
-  const arc = (direction) => `a${formatPoint([radius, radius])} 0 1 0 ${formatPoint([2 * radius * direction, 0])}`;
+  const arc = (direction) =>
+    `a${formatPoint([radius, radius])} 0 1 0 ${formatPoint([2 * radius * direction, 0])}`;
   return `M${formatPoint([x - radius, y])}${arc(1)}${arc(-1)}`;
 }
 
 /** A pointed leaf that grows from base. */
 export function buildLeafPath(base, angle, length) {
-  const formatOffset = (offsetAngle, fraction) => formatPoint(movePoint([0, 0], offsetAngle, length * fraction));
-  const buildSide = (direction) => `q${formatOffset(direction - 0.68, 0.62)} ${formatOffset(direction, 1)}`;
+  const formatOffset = (offsetAngle, fraction) =>
+    formatPoint(movePoint([0, 0], offsetAngle, length * fraction));
+  const buildSide = (direction) =>
+    `q${formatOffset(direction - 0.68, 0.62)} ${formatOffset(direction, 1)}`;
   return `M${formatPoint(base)}${buildSide(angle)}${buildSide(angle + Math.PI)}`;
 }

@@ -1,5 +1,5 @@
-import { EMBLEMS } from '../../../src/constants/emblems.js';
 import { compileProse } from './compileProse.js';
+import { EMBLEMS } from '../../../src/constants/emblems.js';
 
 function compileStep({ passageId, ...step }, resolver, location) {
   if (!passageId) {
@@ -10,11 +10,21 @@ function compileStep({ passageId, ...step }, resolver, location) {
 }
 
 export function compileEntry({ data, location }, resolver) {
-  const { body, kin = [], ragnarokOpponentIds = [], linkedIds = [], steps = [], textLinks: _textLinks, ...fields } = data;
+  const {
+    body,
+    kin = [],
+    ragnarokOpponentIds = [],
+    linkedIds = [],
+    steps = [],
+    textLinks: _textLinks,
+    ...fields
+  } = data;
   const resolveEntry = (entryId) => resolver.resolveEntry(entryId, location);
   resolver.registerEmblem(data.emblem, location);
 
-  const kinEntries = kin.filter((relative) => relative.entryId).map((relative) => resolveEntry(relative.entryId));
+  const kinEntries = kin
+    .filter((relative) => relative.entryId)
+    .map((relative) => resolveEntry(relative.entryId));
   const ragnarokOpponents = ragnarokOpponentIds.map(resolveEntry);
   const linkedEntries = linkedIds.map(resolveEntry);
   const { paragraphs, plainText, citations } = compileProse(body, {

@@ -1,5 +1,5 @@
-import { CITATION_MARKUP } from '../schemas/fields.js';
 import { buildNamePattern, splitAtNames } from './splitAtNames.js';
+import { CITATION_MARKUP } from '../schemas/fields.js';
 
 const HEADING_PREFIX = '## ';
 
@@ -14,9 +14,12 @@ function isRepeatedCitation(segment, previousSegment) {
  */
 export function compileProse(source, { resolver, location, linkedEntries = [], ownTitle }) {
   const unlinkedIdsByTitle = new Map(linkedEntries.map((entry) => [entry.title, entry.id]));
-  // A namesake of the subject would otherwise capture the subject's own name.
+  // An entry whose title equals ownTitle would otherwise be linked.
   unlinkedIdsByTitle.delete(ownTitle);
-  const namePattern = buildNamePattern([...unlinkedIdsByTitle.keys(), ...(ownTitle ? [ownTitle] : [])]);
+  const namePattern = buildNamePattern([
+    ...unlinkedIdsByTitle.keys(),
+    ...(ownTitle ? [ownTitle] : []),
+  ]);
   const citationsById = new Map();
 
   function takeEntryId(title) {
@@ -38,12 +41,20 @@ export function compileProse(source, { resolver, location, linkedEntries = [], o
     // split() puts the captured passage ids at the odd indexes.
     const segments = line
       .split(CITATION_MARKUP)
-      .flatMap((part, index) => (index % 2 === 1 ? compileCitation(part) : splitAtNames(part, namePattern, takeEntryId)));
-    return { segments: segments.filter((segment, index) => !isRepeatedCitation(segment, segments[index - 1])) };
+      .flatMap((part, index) =>
+        index % 2 === 1 ? compileCitation(part) : splitAtNames(part, namePattern, takeEntryId),
+      );
+    return {
+      segments: segments.filter(
+        (segment, index) => !isRepeatedCitation(segment, segments[index - 1]),
+      ),
+    };
   }
 
   const lines = source.split('\n').filter((line) => line.trim() !== '');
   const paragraphs = lines.map(compileParagraph);
-  const plainText = lines.map((line) => line.replace(HEADING_PREFIX, '').replace(CITATION_MARKUP, '')).join('\n');
+  const plainText = lines
+    .map((line) => line.replace(HEADING_PREFIX, '').replace(CITATION_MARKUP, ''))
+    .join('\n');
   return { paragraphs, plainText, citations: [...citationsById.values()] };
 }

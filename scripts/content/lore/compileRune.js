@@ -3,7 +3,12 @@ import { compileProse } from './compileProse.js';
 export function compileRune({ data, location }, resolver) {
   const { poemPassageIds = [], relatedRuneIds = [], linkedIds = [], ...fields } = data;
   const linkedEntries = linkedIds.map((entryId) => resolver.resolveEntry(entryId, location));
-  const history = compileProse(data.history, { resolver, location, linkedEntries, ownTitle: data.name });
+  const history = compileProse(data.history, {
+    resolver,
+    location,
+    linkedEntries,
+    ownTitle: data.name,
+  });
   const meaning = compileProse(data.meaning, { resolver, location });
   return {
     altNames: [],

@@ -31,7 +31,12 @@ export function createReferenceResolver({ passages, entries, runes }) {
     },
 
     resolveEntry(id, location) {
-      const { title, englishName, summary, emblem, tradition } = getTarget(entriesById, 'entry', id, location);
+      const { title, englishName, summary, emblem, tradition } = getTarget(
+        entriesById,
+        'entry',
+        id,
+        location,
+      );
       return { id, title, englishName, summary, emblem, tradition };
     },
 
@@ -48,7 +53,11 @@ export function createReferenceResolver({ passages, entries, runes }) {
       if (runesById.has(id)) {
         return { targetType: 'rune', targetId: id, label: runesById.get(id).name };
       }
-      return { targetType: 'entry', targetId: id, label: getTarget(entriesById, 'link target', id, location).title };
+      return {
+        targetType: 'entry',
+        targetId: id,
+        label: getTarget(entriesById, 'link target', id, location).title,
+      };
     },
 
     /** Adds the emblem's SVG path to emblemPaths. */
@@ -58,7 +67,10 @@ export function createReferenceResolver({ passages, entries, runes }) {
       }
       const pathMatches = [...gameIcons.icons[name].body.matchAll(/ d="([^"]+)"/g)];
       if (pathMatches.length !== 1) {
-        throw new ContentError(location, `emblem "${name}" must have 1 path, received ${pathMatches.length}`);
+        throw new ContentError(
+          location,
+          `emblem "${name}" must have 1 path, received ${pathMatches.length}`,
+        );
       }
       emblemPaths.set(name, pathMatches[0][1]);
     },

@@ -15,7 +15,9 @@ function listLinkRules(entryRecords, passages) {
   return entryRecords.flatMap(({ data, location }) =>
     (data.textLinks ?? []).map((rule) => {
       const scopes = [...(rule.only ?? []), ...(rule.except ?? [])];
-      const emptyScope = scopes.find((scope) => !passages.some((passage) => isInScope(passage.id, scope)));
+      const emptyScope = scopes.find(
+        (scope) => !passages.some((passage) => isInScope(passage.id, scope)),
+      );
       if (emptyScope) {
         throw new ContentError(location, `textLinks scope "${emptyScope}" contains no passage`);
       }
@@ -28,14 +30,21 @@ function listLinkRules(entryRecords, passages) {
 export function linkPassages(passages, entryRecords) {
   const rules = listLinkRules(entryRecords, passages);
   // An excepted phrase is longer than the name inside it, so it matches first and has no rule.
-  const namePattern = buildNamePattern(rules.flatMap((rule) => [rule.name, ...(rule.exceptPhrases ?? [])]));
+  const namePattern = buildNamePattern(
+    rules.flatMap((rule) => [rule.name, ...(rule.exceptPhrases ?? [])]),
+  );
 
   function findEntryId(name, passageId) {
-    const matchingRules = rules.filter((rule) => rule.name === name && appliesToPassage(rule, passageId));
+    const matchingRules = rules.filter(
+      (rule) => rule.name === name && appliesToPassage(rule, passageId),
+    );
     return matchingRules.length === 1 ? matchingRules[0].entryId : undefined;
   }
 
   return new Map(
-    passages.map(({ id, body }) => [id, splitAtNames(body, namePattern, (name) => findEntryId(name, id))]),
+    passages.map(({ id, body }) => [
+      id,
+      splitAtNames(body, namePattern, (name) => findEntryId(name, id)),
+    ]),
   );
 }

@@ -13,7 +13,10 @@ export function loadPages(pagesDirectory, resolver) {
       const id = path.basename(fileName, '.yaml');
       const { schema, compilePage } = await import(`../schemas/pages/${id}.js`);
       const { data, getLocation } = readYamlFile(path.join(pagesDirectory, fileName), schema);
-      return { id, data: compilePage ? compilePage(data, { resolver, location: getLocation([]) }) : data };
+      return {
+        id,
+        data: compilePage ? compilePage(data, { resolver, location: getLocation([]) }) : data,
+      };
     }),
   );
 }

@@ -4,7 +4,9 @@ function escapeRegExp(text) {
 
 /** Matches whole names, the longest first, so that "Útgarða-Loki" never matches as "Loki". */
 export function buildNamePattern(names) {
-  const alternatives = [...new Set(names)].sort((first, second) => second.length - first.length).map(escapeRegExp);
+  const alternatives = [...new Set(names)]
+    .sort((first, second) => second.length - first.length)
+    .map(escapeRegExp);
   return new RegExp(`(?<![\\p{L}-])(${alternatives.join('|') || '(?!)'})(’s)?(?![\\p{L}-])`, 'gu');
 }
 

@@ -1,7 +1,15 @@
 import { array, boolean, number, string } from 'yup';
 
+import {
+  defineProse,
+  defineRecord,
+  idField,
+  provenanceField,
+  requiredText,
+  textList,
+  traditionField,
+} from './fields.js';
 import { CATEGORY_LABELS_BY_TYPE } from '../../../src/constants/lore.js';
-import { defineProse, defineRecord, idField, provenanceField, requiredText, textList, traditionField } from './fields.js';
 
 const textLinkSchema = defineRecord({
   name: requiredText,
@@ -15,12 +23,18 @@ const stepSchema = defineRecord({
   text: string(),
   passageId: string(),
   pauseSeconds: number().integer().min(1),
-}).test('stepText', '${path} must have exactly one of text and passageId', (step) => !step.text !== !step.passageId);
+}).test(
+  'stepText',
+  '${path} must have exactly one of text and passageId',
+  (step) => !step.text !== !step.passageId,
+);
 
 export const entrySchema = defineRecord({
   id: idField,
   type: requiredText.oneOf(Object.keys(CATEGORY_LABELS_BY_TYPE)),
-  category: requiredText.when('type', ([type], schema) => schema.oneOf(Object.keys(CATEGORY_LABELS_BY_TYPE[type] ?? {}))),
+  category: requiredText.when('type', ([type], schema) =>
+    schema.oneOf(Object.keys(CATEGORY_LABELS_BY_TYPE[type] ?? {})),
+  ),
   tradition: traditionField,
   provenance: provenanceField,
   isMajor: boolean(),
@@ -41,7 +55,9 @@ export const entrySchema = defineRecord({
   ragnarokOpponentIds: textList,
   linkedIds: textList,
   textLinks: array(textLinkSchema),
-  body: string().when('isMajor', ([isMajor]) => (isMajor ? defineProse(250, 480) : defineProse(20, 250))),
+  body: string().when('isMajor', ([isMajor]) =>
+    isMajor ? defineProse(250, 480) : defineProse(20, 250),
+  ),
   steps: array(stepSchema),
   source: requiredText,
 });
@@ -52,7 +68,9 @@ export const nameSchema = defineRecord({
   englishName: string(),
   gender: requiredText.oneOf(Object.keys(CATEGORY_LABELS_BY_TYPE.name)),
   meaning: requiredText.max(90),
-  elements: array(defineRecord({ form: requiredText, meaning: requiredText })).required().min(1),
+  elements: array(defineRecord({ form: requiredText, meaning: requiredText }))
+    .required()
+    .min(1),
   bearer: string(),
   bearerEntryId: string(),
   source: requiredText,

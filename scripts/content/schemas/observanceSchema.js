@@ -1,16 +1,26 @@
 import { number, string } from 'yup';
 
-import { defineProse, defineRecord, idField, provenanceField, requiredText, textList, traditionField } from './fields.js';
+import {
+  defineProse,
+  defineRecord,
+  idField,
+  provenanceField,
+  requiredText,
+  textList,
+  traditionField,
+} from './fields.js';
 
 const RULE_PATTERNS = [
-  /fixed:\d\d-\d\d/,
+  /(fixed|working_day):\d\d-\d\d/,
   /solstice:(june|december)/,
   /equinox:(march|september)/,
   /misseri:(harpa|skerpla|solmanudur|heyannir|tvimanudur|haustmanudur|gormanudur|ylir|morsugur|thorri|goa|einmanudur)[+-]\d+/,
   /lunation_full_moon:-?\d+/,
   /last_weekday:\d\d:(sun|mon|tues|wednes|thurs|fri|satur)day/,
 ];
-const ruleField = string().matches(new RegExp(`^(${RULE_PATTERNS.map((pattern) => pattern.source).join('|')})$`));
+const ruleField = string().matches(
+  new RegExp(`^(${RULE_PATTERNS.map((pattern) => pattern.source).join('|')})$`),
+);
 
 export const observanceSchema = defineRecord({
   id: idField,

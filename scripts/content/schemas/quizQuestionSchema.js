@@ -1,7 +1,7 @@
 import { string } from 'yup';
 
-import { QUIZ_TOPICS } from '../../../src/constants/lore.js';
 import { defineRecord, idField, requiredText, textList } from './fields.js';
+import { QUIZ_TOPICS } from '../../../src/constants/lore.js';
 
 export const quizQuestionSchema = defineRecord({
   id: idField,

@@ -1,6 +1,7 @@
 import { number, string } from 'yup';
 
 import { countWords, defineRecord, idField, requiredText, textList } from './fields.js';
+import { RUNE_SCRIPTS } from '../../../src/constants/runeScripts.js';
 
 const MIN_ELDER_WORD_COUNT = 200;
 
@@ -8,7 +9,7 @@ const elderText = string().when('script', { is: 'elder', then: (schema) => schem
 
 export const runeSchema = defineRecord({
   id: idField,
-  script: requiredText.oneOf(['elder', 'younger', 'anglosaxon', 'ogham']),
+  script: requiredText.oneOf(Object.keys(RUNE_SCRIPTS)),
   glyph: requiredText,
   shortTwigGlyph: string(),
   name: requiredText,
@@ -34,10 +35,14 @@ export const runeSchema = defineRecord({
   .test(
     'elderLength',
     `\${path}: history and meaning must total at least ${MIN_ELDER_WORD_COUNT} words`,
-    (rune) => rune.script !== 'elder' || countWords(`${rune.history} ${rune.meaning}`) >= MIN_ELDER_WORD_COUNT,
+    (rune) =>
+      rune.script !== 'elder' ||
+      countWords(`${rune.history} ${rune.meaning}`) >= MIN_ELDER_WORD_COUNT,
   )
   .test(
     'elderReversal',
     '${path} must have either symmetryNote, or reversedMeaning and reversedReading',
-    (rune) => rune.script !== 'elder' || !rune.symmetryNote === Boolean(rune.reversedMeaning && rune.reversedReading),
+    (rune) =>
+      rune.script !== 'elder' ||
+      !rune.symmetryNote === Boolean(rune.reversedMeaning && rune.reversedReading),
   );

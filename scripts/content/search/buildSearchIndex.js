@@ -1,9 +1,10 @@
+import { listSpellings } from './listSpellings.js';
 import { MATCH_RANKS } from '../../../src/constants/search.js';
-import { tokenizeSearchText } from '../../../src/utils/search/tokenizeSearchText.js';
 import { getWholeNameKey } from '../../../src/utils/search/rankDocuments.js';
+import { tokenizeSearchText } from '../../../src/utils/search/tokenizeSearchText.js';
 
 /** Returns a Map from each index key of the document to its best rank. */
-function rankDocumentKeys({ titles, altNames, body }) {
+function rankDocumentKeys({ titles, altNames, body, workTitle = '' }) {
   const ranksByKey = new Map();
   const addKey = (key, rank) => ranksByKey.set(key, Math.min(rank, ranksByKey.get(key) ?? rank));
 
@@ -17,7 +18,7 @@ function rankDocumentKeys({ titles, altNames, body }) {
   }
 
   function addNames(names, wordRank, prefixRank) {
-    for (const words of names.filter(Boolean).map(tokenizeSearchText)) {
+    for (const words of listSpellings(names).map(tokenizeSearchText)) {
       addKey(getWholeNameKey(words), wordRank);
       addWords(words, wordRank, prefixRank);
     }
@@ -26,6 +27,8 @@ function rankDocumentKeys({ titles, altNames, body }) {
   addNames(titles, MATCH_RANKS.titleWord, MATCH_RANKS.titlePrefix);
   addNames(altNames, MATCH_RANKS.altNameWord, MATCH_RANKS.altNamePrefix);
   addWords(new Set(tokenizeSearchText(body)), MATCH_RANKS.bodyWord, MATCH_RANKS.bodyPrefix);
+  // So that "havamal cattle" finds the stanzas of that poem.
+  tokenizeSearchText(workTitle).forEach((word) => addKey(word, MATCH_RANKS.bodyPrefix));
   return ranksByKey;
 }
 
@@ -38,7 +41,10 @@ export function buildSearchIndex(documents) {
   documents.forEach((document, documentIndex) => {
     for (const [key, rank] of rankDocumentKeys(document)) {
       if (!postingsByKey.has(key)) {
-        postingsByKey.set(key, Object.values(MATCH_RANKS).map(() => []));
+        postingsByKey.set(
+          key,
+          Object.values(MATCH_RANKS).map(() => []),
+        );
       }
       postingsByKey.get(key)[rank].push(documentIndex);
     }

@@ -1,13 +1,14 @@
 import { TRADITION_LABELS } from '../../../src/constants/lore.js';
 import { getEntryOverline } from '../../../src/utils/lore/describeEntry.js';
+import { joinDetails } from '../../../src/utils/text/joinDetails.js';
 
-function describeEntry(entry) {
+function buildEntryDocument(entry) {
   return {
     group: 'entry',
     targetType: 'entry',
     targetId: entry.id,
     title: entry.title,
-    subtitle: [entry.englishName, getEntryOverline(entry)].filter(Boolean).join(' · '),
+    subtitle: joinDetails([entry.englishName, getEntryOverline(entry)]),
     emblem: entry.emblem,
     titles: [entry.title, entry.englishName],
     altNames: entry.altNames,
@@ -15,7 +16,7 @@ function describeEntry(entry) {
   };
 }
 
-function describeRune(rune) {
+function buildRuneDocument(rune) {
   return {
     group: 'rune',
     targetType: 'rune',
@@ -29,7 +30,7 @@ function describeRune(rune) {
   };
 }
 
-function describeWork(work, targetId) {
+function buildWorkDocument(work, targetId) {
   return {
     group: 'work',
     targetType: 'work',
@@ -43,7 +44,7 @@ function describeWork(work, targetId) {
   };
 }
 
-function describeObservance(observance) {
+function buildObservanceDocument(observance) {
   return {
     group: 'observance',
     targetType: 'event',
@@ -57,12 +58,13 @@ function describeObservance(observance) {
   };
 }
 
-function describePassage(passage) {
+function buildPassageDocument(passage, text) {
   return {
     group: 'passage',
     targetType: 'passage',
     targetId: passage.id,
     title: passage.citation,
+    workTitle: text.title,
     titles: [],
     altNames: [],
     body: [passage.body, passage.note].filter(Boolean).join('\n'),
@@ -72,13 +74,21 @@ function describePassage(passage) {
 /** Lists everything searchable, group by group. Among equal matches, an earlier document sorts first. */
 export function listSearchDocuments({ works, entries, runes, observances }) {
   const texts = works.flatMap((work) => work.texts);
-  const elderRunesFirst = runes.toSorted((first, second) => Number(second.script === 'elder') - Number(first.script === 'elder'));
+  const elderRunesFirst = runes.toSorted(
+    (first, second) => Number(second.script === 'elder') - Number(first.script === 'elder'),
+  );
   return [
-    ...entries.map(describeEntry),
-    ...elderRunesFirst.map(describeRune),
-    ...works.filter((work) => work.collection).map((work) => describeWork(work.collection, work.id)),
-    ...texts.map((text) => describeWork(text, text.id)),
-    ...observances.map(describeObservance),
-    ...texts.flatMap((text) => text.chapters.flatMap((chapter) => chapter.passages.map(describePassage))),
+    ...entries.map(buildEntryDocument),
+    ...elderRunesFirst.map(buildRuneDocument),
+    ...works
+      .filter((work) => work.collection)
+      .map((work) => buildWorkDocument(work.collection, work.id)),
+    ...texts.map((text) => buildWorkDocument(text, text.id)),
+    ...observances.map(buildObservanceDocument),
+    ...texts.flatMap((text) =>
+      text.chapters.flatMap((chapter) =>
+        chapter.passages.map((passage) => buildPassageDocument(passage, text)),
+      ),
+    ),
   ];
 }

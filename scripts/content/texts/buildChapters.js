@@ -1,20 +1,27 @@
 import { ContentError } from '../ContentError.js';
 import { countWords } from '../schemas/fields.js';
 
-// A longer paragraph is unwieldy to star, share as an image or speak.
+// A longer paragraph is too long to star, share as an image or speak.
 const MAX_PROSE_WORD_COUNT = 180;
 
 function checkNumbering(blocks, kind, expectedCount) {
   const numberedBlocks = blocks.filter((block) => block.kind === kind);
   numberedBlocks.forEach((block, index) => {
     if (block.number !== index + 1) {
-      throw new ContentError(block.location, `expected ${kind} ${index + 1}, received ${kind} ${block.number}`);
+      throw new ContentError(
+        block.location,
+        `expected ${kind} ${index + 1}, received ${kind} ${block.number}`,
+      );
     }
   });
   // A piece without numbering counts as one chapter.
-  const actualCount = kind === 'chapter' ? Math.max(numberedBlocks.length, 1) : numberedBlocks.length;
+  const actualCount =
+    kind === 'chapter' ? Math.max(numberedBlocks.length, 1) : numberedBlocks.length;
   if (actualCount !== expectedCount) {
-    throw new ContentError(blocks.at(-1).location, `expected ${kind}Count ${expectedCount}, received ${actualCount}`);
+    throw new ContentError(
+      blocks.at(-1).location,
+      `expected ${kind}Count ${expectedCount}, received ${actualCount}`,
+    );
   }
 }
 
@@ -23,11 +30,21 @@ function groupBlocks(blocks, defaultHeading) {
   const chapters = [];
   blocks.forEach((block, index) => {
     if (block.kind === 'chapter' || block.kind === 'section') {
-      chapters.push({ heading: block.text, isNumbered: block.kind === 'chapter', location: block.location, passages: [] });
+      chapters.push({
+        heading: block.text,
+        isNumbered: block.kind === 'chapter',
+        location: block.location,
+        passages: [],
+      });
       return;
     }
     if (chapters.length === 0) {
-      chapters.push({ heading: defaultHeading, isNumbered: false, location: block.location, passages: [] });
+      chapters.push({
+        heading: defaultHeading,
+        isNumbered: false,
+        location: block.location,
+        passages: [],
+      });
     }
     const { passages } = chapters.at(-1);
     if (block.kind === 'note') {
@@ -41,7 +58,14 @@ function groupBlocks(blocks, defaultHeading) {
       }
     } else {
       const speaker = blocks[index - 1]?.kind === 'speaker' ? blocks[index - 1].text : null;
-      passages.push({ kind: block.kind, number: block.number, body: block.text, speaker, note: null, location: block.location });
+      passages.push({
+        kind: block.kind,
+        number: block.number,
+        body: block.text,
+        speaker,
+        note: null,
+        location: block.location,
+      });
     }
   });
   return chapters;
@@ -53,7 +77,10 @@ function checkChapter(chapter) {
   }
   for (const { kind, body, location } of chapter.passages) {
     if (kind === 'prose' && countWords(body) > MAX_PROSE_WORD_COUNT) {
-      throw new ContentError(location, `wordCount ${countWords(body)} exceeds MAX_PROSE_WORD_COUNT ${MAX_PROSE_WORD_COUNT}`);
+      throw new ContentError(
+        location,
+        `wordCount ${countWords(body)} exceeds MAX_PROSE_WORD_COUNT ${MAX_PROSE_WORD_COUNT}`,
+      );
     }
   }
 }
@@ -88,7 +115,9 @@ function identifyProsePassages(chapters, text) {
 }
 
 function shortenCitation({ citation }, { title, shortTitle = title }) {
-  return citation.replace(title, shortTitle).replace(/, (opening prose|prose after \d+)$/, ' prose');
+  return citation
+    .replace(title, shortTitle)
+    .replace(/, (opening prose|prose after \d+)$/, ' prose');
 }
 
 function getChapterLabel(chapter, chapterNumber, text) {
@@ -104,7 +133,10 @@ export function buildChapters(blocks, text) {
   const isPoem = text.stanzaCount !== undefined;
   checkNumbering(blocks, isPoem ? 'stanza' : 'chapter', text.stanzaCount ?? text.chapterCount);
 
-  const chapters = groupBlocks(blocks.filter((block) => block.kind !== 'title'), text.englishTitle);
+  const chapters = groupBlocks(
+    blocks.filter((block) => block.kind !== 'title'),
+    text.englishTitle,
+  );
   chapters.forEach(checkChapter);
   if (isPoem) {
     identifyPoemPassages(chapters, text);
@@ -115,6 +147,9 @@ export function buildChapters(blocks, text) {
     id: `${text.id}/chapter-${index + 1}`,
     heading: chapter.heading,
     label: getChapterLabel(chapter, index + 1, text),
-    passages: chapter.passages.map((passage) => ({ ...passage, shortCitation: shortenCitation(passage, text) })),
+    passages: chapter.passages.map((passage) => ({
+      ...passage,
+      shortCitation: shortenCitation(passage, text),
+    })),
   }));
 }

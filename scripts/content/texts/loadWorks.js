@@ -3,9 +3,9 @@ import path from 'node:path';
 import { ContentError } from '../ContentError.js';
 import { listDirectory, readSourceFile } from '../readSourceFile.js';
 import { readYamlFile } from '../readYamlFile.js';
-import { workSchema } from '../schemas/workSchema.js';
 import { buildChapters } from './buildChapters.js';
 import { parseTextBlocks } from './parseTextBlocks.js';
+import { workSchema } from '../schemas/workSchema.js';
 
 function describeExtent({ stanzaCount, chapterCount }, chapters) {
   if (stanzaCount) {
@@ -27,7 +27,9 @@ function loadWork(workDirectory) {
   const { data, getLocation } = readYamlFile(path.join(workDirectory, 'work.yaml'), workSchema);
   const fileNames = listDirectory(workDirectory).filter((fileName) => fileName.endsWith('.txt'));
 
-  const unlistedFileName = fileNames.find((fileName) => !data.texts.some((text) => text.file === fileName));
+  const unlistedFileName = fileNames.find(
+    (fileName) => !data.texts.some((text) => text.file === fileName),
+  );
   if (unlistedFileName) {
     throw new ContentError(getLocation(['texts']), `texts does not list "${unlistedFileName}"`);
   }

@@ -2,12 +2,12 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../utils/hooks/useTheme.js';
 import { getElderRune } from '../../utils/runes/getElderRune.js';
-import { buildStrokePath, placeStrokes } from '../../utils/runes/strokePaths.js';
+import { buildStrokePath, transformStrokes } from '../../utils/runes/strokePaths.js';
 
 /** An Elder rune drawn from its strokes, in a square of the given size. color is a theme token. */
 export function ElderRuneGlyph({ runeId, size, color = 'accent', isReversed = false }) {
   const { colors } = useTheme();
-  const strokes = placeStrokes(getElderRune(runeId).strokes, {
+  const strokes = transformStrokes(getElderRune(runeId).strokes, {
     x: 56,
     y: 56,
     height: 100,

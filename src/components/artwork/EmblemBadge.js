@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../utils/hooks/useTheme.js';
 import { Emblem } from './Emblem.js';
+import { applyOpacity } from '../../utils/applyOpacity.js';
+import { useTheme } from '../../utils/hooks/useTheme.js';
 
 /** An emblem, or children in its place, on a tinted disc. color is a theme token. */
 export function EmblemBadge({ name, color = 'accent', size = 46, children }) {
@@ -10,8 +11,8 @@ export function EmblemBadge({ name, color = 'accent', size = 46, children }) {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: `${tint}22`,
-    borderColor: `${tint}66`,
+    backgroundColor: applyOpacity(tint, 0.13),
+    borderColor: applyOpacity(tint, 0.4),
   };
   return (
     <View aria-hidden style={[styles.disc, discStyle]}>

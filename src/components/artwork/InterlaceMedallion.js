@@ -1,8 +1,8 @@
-import { Medallion } from './Medallion.js';
+import { Path } from 'react-native-svg';
 
-const CENTER = 100;
+import { Medallion, MEDALLION_RING_RADIUS } from './Medallion.js';
+
 const CROSSING_COUNT = 28;
-const RING_RADIUS = 86;
 const AMPLITUDE = 6.5;
 const POINTS_PER_STRAND = 14;
 // The part of the distance between two crossings that is left blank where a strand passes under.
@@ -13,8 +13,8 @@ function buildStrandPath(crossingIndex) {
   const points = Array.from({ length: POINTS_PER_STRAND }, (_, index) => {
     const offset = ((2 * index) / (POINTS_PER_STRAND - 1) - 1) * (1 - UNDERPASS_GAP);
     const angle = ((crossingIndex + offset) * 2 * Math.PI) / CROSSING_COUNT;
-    const radius = RING_RADIUS + AMPLITUDE * Math.sin(offset * Math.PI);
-    return `${(CENTER + radius * Math.cos(angle)).toFixed(1)} ${(CENTER + radius * Math.sin(angle)).toFixed(1)}`;
+    const radius = MEDALLION_RING_RADIUS + AMPLITUDE * Math.sin(offset * Math.PI);
+    return `${(radius * Math.cos(angle)).toFixed(1)} ${(radius * Math.sin(angle)).toFixed(1)}`;
   });
   return `M${points.join('L')}`;
 }
@@ -25,5 +25,7 @@ const PLAIT_PATH = Array.from({ length: CROSSING_COUNT }, (_, index) =>
 
 /** A plaited ring around children: the Medallion of traditions that did not use runes. */
 export function InterlaceMedallion(props) {
-  return <Medallion ring={{ path: PLAIT_PATH, strokeWidth: 2 }} {...props} />;
+  return (
+    <Medallion ring={<Path d={PLAIT_PATH} strokeWidth={2} strokeLinecap="butt" />} {...props} />
+  );
 }

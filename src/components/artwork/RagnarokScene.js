@@ -10,9 +10,9 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+import { EmblemShape } from './EmblemShape.js';
 import { RAGNAROK_COLORS as COLORS, RAGNAROK_EMBLEMS } from '../../constants/loreArtwork.js';
 import { RADII } from '../../constants/theme.js';
-import { EmblemShape } from './EmblemShape.js';
 
 const WIDTH = 350;
 const HEIGHT = 230;

@@ -1,13 +1,13 @@
 import { useId } from 'react';
 import Svg, { Defs, Ellipse, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import { EmblemShape } from './EmblemShape.js';
 import {
   YGGDRASIL_ANIMALS,
   YGGDRASIL_COLORS,
   YGGDRASIL_SIZE,
 } from '../../constants/loreArtwork.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { EmblemShape } from './EmblemShape.js';
 
 function Sea({ path, palette }) {
   return (

@@ -1,5 +1,8 @@
 import { useCallback, useRef } from 'react';
 
+import { SelectedDay } from './day/SelectedDay.js';
+import { UpcomingList } from './day/UpcomingList.js';
+import { MonthCard } from './month/MonthCard.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen, ScreenScrollView } from '../../components/Screen.js';
@@ -7,16 +10,17 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { TRADITION_LABELS } from '../../constants/lore.js';
 import { ROUTES } from '../../constants/routes.js';
 import { CALENDAR_SYSTEMS } from '../../constants/settings.js';
-import { getMonth, isWithinCalendar } from '../../utils/calendar/gregorianDates.js';
+import {
+  getFirstDateOfMonth,
+  getMonth,
+  isWithinCalendar,
+} from '../../utils/calendar/gregorianDates.js';
 import { loadCalendarMonth } from '../../utils/database/calendarRepository.js';
 import { useCalendarDay } from '../../utils/hooks/useCalendarDay.js';
 import { useCalendarSettings } from '../../utils/hooks/useCalendarSettings.js';
 import { useLocalDate } from '../../utils/hooks/useLocalDate.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
 import { useUpdateSettings } from '../../utils/hooks/useSetting.js';
-import { SelectedDay } from './day/SelectedDay.js';
-import { UpcomingList } from './day/UpcomingList.js';
-import { MonthCard } from './month/MonthCard.js';
 
 const SYSTEM_OPTIONS = CALENDAR_SYSTEMS.map((value) => ({ value, label: TRADITION_LABELS[value] }));
 
@@ -35,7 +39,7 @@ export function CalendarScreen({ navigation, route }) {
 
   function selectMonth(month) {
     if (isWithinCalendar(month)) {
-      selectDate(month === getMonth(today) ? undefined : `${month}-01`);
+      selectDate(month === getMonth(today) ? undefined : getFirstDateOfMonth(month));
     }
   }
 
@@ -71,7 +75,7 @@ export function CalendarScreen({ navigation, route }) {
       {pendingQuery ? (
         <QueryFallback query={{ ...pendingQuery, reload: reloadQueries }} subject="The calendar" />
       ) : (
-        <ScreenScrollView isTab ref={scrollViewRef}>
+        <ScreenScrollView hasBottomBar ref={scrollViewRef}>
           <SegmentedControl
             label="Month names"
             options={SYSTEM_OPTIONS}

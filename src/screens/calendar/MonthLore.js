@@ -4,7 +4,8 @@ import { AppText } from '../../components/AppText.js';
 import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
 import { PROVENANCE_LABELS } from '../../constants/lore.js';
 import { SPACING } from '../../constants/theme.js';
-import { formatDateRange, joinDetails } from '../../utils/calendar/describeOccurrence.js';
+import { formatDateRange } from '../../utils/calendar/describeOccurrence.js';
+import { joinDetails } from '../../utils/text/joinDetails.js';
 
 /** What a traditional month was known for. page is content/pages/calendars.yaml. */
 export function MonthLore({ page, month }) {

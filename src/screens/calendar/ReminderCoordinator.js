@@ -2,28 +2,28 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { refreshPermission } from './reminders/useNotificationPermission.js';
 import { ROUTES } from '../../constants/routes.js';
 import { createReminderScheduler } from '../../utils/calendar/createReminderScheduler.js';
 import { loadReminderInputs, loadReminderPlan } from '../../utils/database/reminderRepository.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { refreshPermission, usePermissionStore } from './reminders/useNotificationPermission.js';
 
 /** Reschedules now, on each foreground, and after any change to the data, settings or permission. Returns stop(). */
 function startScheduling(runtime) {
   const { notifications } = runtime.services;
-  const reschedule = createReminderScheduler({
+  const rescheduleReminders = createReminderScheduler({
     notifications,
     loadInputs: async () => ({
       ...(await loadReminderInputs(runtime)),
-      permission: usePermissionStore.getState().permission,
+      permission: runtime.permissionStore.getState().permission,
     }),
     buildPlan: (inputs) => loadReminderPlan(runtime, inputs),
   });
 
   // Time has passed and the time zone may differ, so the plan can change although its inputs have not.
   async function refreshReminders() {
-    await refreshPermission(notifications);
-    await reschedule({ isForced: true });
+    await refreshPermission(runtime);
+    await rescheduleReminders({ isForced: true });
   }
 
   refreshReminders();
@@ -34,8 +34,8 @@ function startScheduling(runtime) {
   const unsubscribeFunctions = [
     runtime.userDatabase,
     runtime.settingsStore,
-    usePermissionStore,
-  ].map((source) => source.subscribe(() => reschedule()));
+    runtime.permissionStore,
+  ].map((source) => source.subscribe(() => rescheduleReminders()));
   return () => {
     subscription.remove();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -1,10 +1,10 @@
 import { G, Path, Text as SvgText } from 'react-native-svg';
 
+import { DialLayer, DialPlate } from './DialLayer.js';
 import { COMPASS_POINTS } from '../../constants/compass.js';
 import { FONTS } from '../../constants/typography.js';
-import { buildTickPath } from '../../utils/compass/dialPaths.js';
+import { buildTickPath } from '../../utils/geometry/ringPaths.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { DialLayer, DialPlate } from './DialLayer.js';
 
 const MINOR_TICK_PATH = buildTickPath({ count: 120, innerRadius: 93.5, outerRadius: 96 });
 const MAJOR_TICK_PATH = buildTickPath({ count: 24, innerRadius: 91, outerRadius: 96 });

@@ -1,10 +1,10 @@
+import { RuneCompass } from './RuneCompass.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen } from '../../components/Screen.js';
 import { ROUTES } from '../../constants/routes.js';
 import { listRuneReadings } from '../../utils/database/compassRepository.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
-import { RuneCompass } from './RuneCompass.js';
 
 export function CompassScreen({ navigation }) {
   const runesQuery = useContentQuery(listRuneReadings);

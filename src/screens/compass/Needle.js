@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
 
-import { useTheme } from '../../utils/hooks/useTheme.js';
 import { DialLayer } from './DialLayer.js';
+import { useTheme } from '../../utils/hooks/useTheme.js';
 
 /** angle is a shared value in degrees. */
 export function Needle({ size, angle }) {

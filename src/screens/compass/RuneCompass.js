@@ -2,12 +2,6 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button.js';
-import { ScreenScrollView } from '../../components/Screen.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { COMPASS_MODES, TAP_SPIN } from '../../constants/compass.js';
-import { SPACING } from '../../constants/theme.js';
-import { useTheme } from '../../utils/hooks/useTheme.js';
 import { CastStones } from './CastStones.js';
 import { Notice } from './Notice.js';
 import { ReadingProvenance } from './ReadingProvenance.js';
@@ -16,6 +10,12 @@ import { SpinPrompt } from './SpinPrompt.js';
 import { SpinReadings } from './SpinReadings.js';
 import { useCompassSpin } from './useCompassSpin.js';
 import { WriteNoteButton } from './WriteNoteButton.js';
+import { Button } from '../../components/Button.js';
+import { ScreenScrollView } from '../../components/Screen.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { COMPASS_MODES, TAP_SPIN } from '../../constants/compass.js';
+import { SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../utils/hooks/useTheme.js';
 
 /** runes is from listRuneReadings. */
 export function RuneCompass({ runes }) {

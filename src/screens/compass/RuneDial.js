@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Touchable } from '../../components/Touchable.js';
-import { TAP_SPIN } from '../../constants/compass.js';
-import { measureSwipe } from '../../utils/compass/planSpin.js';
 import { Needle } from './Needle.js';
 import { RuneDialFace } from './RuneDialFace.js';
 import { useDialSize } from './useDialSize.js';
+import { Touchable } from '../../components/Touchable.js';
+import { TAP_SPIN } from '../../constants/compass.js';
+import { measureSwipe } from '../../utils/compass/planSpin.js';
 
 const SWIPE_THRESHOLD_RANGE = [-16, 16];
 

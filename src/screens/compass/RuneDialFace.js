@@ -1,14 +1,14 @@
 import { Circle, G, Path } from 'react-native-svg';
 
+import { DialLayer, DialPlate } from './DialLayer.js';
 import { SECTOR_ANGLE, SECTOR_COUNT } from '../../constants/compass.js';
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { getPolarPoint } from '../../utils/compass/angles.js';
-import { buildSectorPath, buildTickPath } from '../../utils/compass/dialPaths.js';
 import { getRuneAngle } from '../../utils/compass/planSpin.js';
+import { getPolarPoint } from '../../utils/geometry/getPolarPoint.js';
+import { buildSectorPath, buildTickPath } from '../../utils/geometry/ringPaths.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
 import { getElderRune } from '../../utils/runes/getElderRune.js';
 import { buildRuneRingPath } from '../../utils/runes/strokePaths.js';
-import { DialLayer, DialPlate } from './DialLayer.js';
 
 const RING = { innerRadius: 70, outerRadius: 96 };
 const RUNE_LAYOUT = { center: 0, radius: 83, height: 13 };

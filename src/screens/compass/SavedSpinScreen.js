@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { CastStones } from './CastStones.js';
+import { ReadingProvenance } from './ReadingProvenance.js';
+import { SpinReadings } from './SpinReadings.js';
+import { WriteNoteButton } from './WriteNoteButton.js';
 import { ElderRuneGlyph } from '../../components/artwork/ElderRuneGlyph.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
@@ -8,24 +12,11 @@ import { IconButton } from '../../components/IconButton.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen, ScreenScrollView } from '../../components/Screen.js';
 import { formatSpinTime } from '../../utils/compass/describeSpin.js';
-import {
-  addSpin,
-  deleteSpin,
-  getSpin,
-  listRuneReadings,
-} from '../../utils/database/compassRepository.js';
+import { addSpin, deleteSpin, loadSavedSpin } from '../../utils/database/compassRepository.js';
+import { useActionRunner } from '../../utils/hooks/useActionRunner.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { useActionRunner, useToast } from '../../utils/hooks/useToast.js';
-import { CastStones } from './CastStones.js';
-import { ReadingProvenance } from './ReadingProvenance.js';
-import { SpinReadings } from './SpinReadings.js';
-import { WriteNoteButton } from './WriteNoteButton.js';
-
-async function loadSavedSpin({ userDatabase, contentDatabase }, spinId) {
-  const spin = await getSpin(userDatabase, spinId);
-  return spin && { spin, runes: await listRuneReadings(contentDatabase) };
-}
+import { useToast } from '../../utils/hooks/useToast.js';
 
 function DeleteSpinButton({ spin }) {
   const navigation = useNavigation();

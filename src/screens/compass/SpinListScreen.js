@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 
+import { SpinCard } from './SpinCard.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
@@ -9,7 +10,6 @@ import { EMBLEMS } from '../../constants/emblems.js';
 import { ROUTES } from '../../constants/routes.js';
 import { listSpins } from '../../utils/database/compassRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
-import { SpinCard } from './SpinCard.js';
 
 function SpinList() {
   const navigation = useNavigation();

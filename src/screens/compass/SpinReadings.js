@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { ReadingCard } from './ReadingCard.js';
 import { SPACING } from '../../constants/theme.js';
 import { buildReadings } from '../../utils/compass/describeSpin.js';
 import { useSetting } from '../../utils/hooks/useSetting.js';
-import { ReadingCard } from './ReadingCard.js';
 
 /** A card for each rune of spin. points is the XP that the spin has just earned. */
 export function SpinReadings({ spin, runes, points = 0 }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Vegvisir } from '../../components/artwork/Vegvisir.js';
-import { Icon } from '../../components/Icon.js';
 import { CompassRose } from './CompassRose.js';
 import { useDialSize } from './useDialSize.js';
+import { Vegvisir } from '../../components/artwork/Vegvisir.js';
+import { Icon } from '../../components/Icon.js';
 
 const VEGVISIR_SIZE_RATIO = 0.71;
 

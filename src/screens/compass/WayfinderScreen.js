@@ -1,3 +1,7 @@
+import { HeadingReadout } from './HeadingReadout.js';
+import { Notice } from './Notice.js';
+import { useHeading } from './useHeading.js';
+import { WayfinderDial } from './WayfinderDial.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { Button } from '../../components/Button.js';
 import { Prose } from '../../components/Prose.js';
@@ -8,10 +12,6 @@ import { SectionHeading } from '../../components/SectionHeading.js';
 import { getEntry } from '../../utils/database/entryRepository.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
-import { HeadingReadout } from './HeadingReadout.js';
-import { Notice } from './Notice.js';
-import { useHeading } from './useHeading.js';
-import { WayfinderDial } from './WayfinderDial.js';
 
 const NOTICES_BY_STATUS = {
   unavailable: {

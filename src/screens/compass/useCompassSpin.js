@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useNeedle } from './useNeedle.js';
 import { CAST_PAUSE_MS } from '../../constants/compass.js';
 import { formatDrawnRune } from '../../utils/compass/describeSpin.js';
 import { drawRunes } from '../../utils/compass/drawRunes.js';
 import { addSpin } from '../../utils/database/compassRepository.js';
 import { useAwardXp } from '../../utils/hooks/useAwardXp.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { useNeedle } from './useNeedle.js';
 
 const IDLE_STATE = {
   isSpinning: false,
@@ -23,7 +23,7 @@ export function useCompassSpin(runes) {
   const awardXp = useAwardXp();
   const { needleAngle, spinNeedle } = useNeedle();
   const [state, setState] = useState(IDLE_STATE);
-  // State alone would let through a second tap that arrives before the next render.
+  // State alone would not block a second tap that arrives before the next render.
   const isBusy = useRef(false);
 
   async function recordSpin(spin) {

@@ -6,7 +6,7 @@ import { trackHeading } from '../../utils/compass/trackHeading.js';
 import { useServices } from '../../utils/hooks/useRuntime.js';
 
 // A critically damped spring filters sensor noise and fills the gaps between Android's five samples a
-// second. It stays on with Reduce Motion, because the raw heading would shake.
+// second. It stays on with Reduce Motion, because the raw heading would jitter.
 const SMOOTHING = { mass: 1, stiffness: 64, damping: 16, reduceMotion: ReduceMotion.Never };
 
 /**
@@ -42,7 +42,7 @@ export function useHeading() {
       }
 
       startSensor().catch((error) => {
-        console.warn('The heading sensor failed to start', error);
+        console.warn('heading.isAvailable or heading.subscribe failed', error);
         setStatus('unavailable');
       });
       return () => {

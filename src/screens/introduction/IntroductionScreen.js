@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CalendarStep } from './CalendarStep.js';
+import { PrivacyStep } from './PrivacyStep.js';
+import { WelcomeStep } from './WelcomeStep.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { Button } from '../../components/Button.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme.js';
 import { useUpdateSettings } from '../../utils/hooks/useSetting.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { CalendarStep } from './CalendarStep.js';
-import { PrivacyStep } from './PrivacyStep.js';
-import { WelcomeStep } from './WelcomeStep.js';
 
 const STEPS = [WelcomeStep, CalendarStep, PrivacyStep];
 

@@ -1,8 +1,8 @@
+import { FeatureRow } from './FeatureRow.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
 import { DetailHeading } from '../../components/DetailHeading.js';
 import { EMBLEMS } from '../../constants/emblems.js';
-import { FeatureRow } from './FeatureRow.js';
 
 export function PrivacyStep() {
   const artwork = (

@@ -1,7 +1,7 @@
+import { FeatureRow } from './FeatureRow.js';
 import { AppMark } from '../../components/artwork/AppMark.js';
 import { DetailHeading } from '../../components/DetailHeading.js';
 import { EMBLEMS } from '../../constants/emblems.js';
-import { FeatureRow } from './FeatureRow.js';
 
 export function WelcomeStep() {
   return (

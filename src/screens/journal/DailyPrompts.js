@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Chip, ChipGroup } from '../../components/Chip.js';
-import { ROUTES } from '../../constants/routes.js';
 import { loadDailyOrigins } from '../../utils/database/journalQueries.js';
 import { useLocalDate } from '../../utils/hooks/useLocalDate.js';
+import { useOpenNoteEditor } from '../../utils/hooks/useOpenNoteEditor.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
 
 const PROMPT_LABELS = { rune: 'Today’s rune', stanza: 'Today’s stanza' };
 
 /** Starts a note from the rune or the stanza of the day. */
 export function DailyPrompts({ style }) {
-  const navigation = useNavigation();
+  const openNoteEditor = useOpenNoteEditor();
   const { data: origins } = useContentQuery(loadDailyOrigins, useLocalDate());
   return (
     <ChipGroup style={style}>
@@ -20,7 +18,7 @@ export function DailyPrompts({ style }) {
           label={label}
           accessibilityHint="Starts a journal entry"
           isDisabled={!origins}
-          onPress={() => navigation.navigate(ROUTES.noteEditor, { origin: origins[kind] })}
+          onPress={() => openNoteEditor(origins[kind])}
         />
       ))}
     </ChipGroup>

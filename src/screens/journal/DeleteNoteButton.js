@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { DeleteButton } from '../../components/DeleteButton.js';
-import { useActionRunner, useToast } from '../../utils/hooks/useToast.js';
+import { useActionRunner } from '../../utils/hooks/useActionRunner.js';
+import { useToast } from '../../utils/hooks/useToast.js';
 
 export function DeleteNoteButton({ session }) {
   const navigation = useNavigation();

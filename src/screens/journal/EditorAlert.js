@@ -1,21 +1,16 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
+import { AlertText } from '../../components/AlertText.js';
 import { Card } from '../../components/Card.js';
 import { SPACING } from '../../constants/theme.js';
 
-/** A problem shown under the editor's header, where the keyboard cannot cover it. children is its remedy. */
+/** An error message under the editor's header, where the keyboard cannot cover it. children is the recovery action. */
 export function EditorAlert({ message, children }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   return (
     <Card borderColor="danger" style={styles.card}>
-      <AppText isCompact role="alert" preset="caption" color="danger" style={styles.message}>
+      <AlertText isCompact preset="caption" style={styles.message}>
         {message}
-      </AppText>
+      </AlertText>
       {children}
     </Card>
   );

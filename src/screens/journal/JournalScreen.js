@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { DailyPrompts } from './DailyPrompts.js';
+import { NoteBrowser } from './NoteBrowser.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -11,8 +13,6 @@ import { ROUTES } from '../../constants/routes.js';
 import { SPACING } from '../../constants/theme.js';
 import { hasNotes } from '../../utils/database/noteRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
-import { DailyPrompts } from './DailyPrompts.js';
-import { NoteBrowser } from './NoteBrowser.js';
 
 function EmptyJournal({ onWrite }) {
   return (

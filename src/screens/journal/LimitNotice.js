@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EditorAlert } from './EditorAlert.js';
 import { AppText } from '../../components/AppText.js';
 import { SPACING } from '../../constants/theme.js';
 import { describeCounter, describeOmission } from '../../utils/journal/describeLimit.js';
-import { EditorAlert } from './EditorAlert.js';
 
 /** The counter and the limit message of the last edit. They stay under the header, in view wherever the caret is. */
 export function LimitNotice({ lastEditStore }) {

@@ -2,13 +2,13 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { NoteList } from './NoteList.js';
+import { TagFilter } from './TagFilter.js';
 import { SearchField } from '../../components/SearchField.js';
 import { MAX_QUERY_LENGTH } from '../../constants/search.js';
 import { SPACING } from '../../constants/theme.js';
 import { listTags } from '../../utils/database/noteRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
-import { NoteList } from './NoteList.js';
-import { TagFilter } from './TagFilter.js';
 
 /** The search field, the tag filter and the notes that match them. */
 export function NoteBrowser() {

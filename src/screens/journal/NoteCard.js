@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NoteDayLine } from './NoteDayLine.js';
 import { AppText, TextSpan } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { SPACING } from '../../constants/theme.js';
@@ -13,7 +14,6 @@ import {
   getNoteDay,
   getNoteTitle,
 } from '../../utils/journal/describeNote.js';
-import { NoteDayLine } from './NoteDayLine.js';
 
 export const NoteCard = memo(function NoteCard({ note, query }) {
   const { colors } = useTheme();

@@ -4,14 +4,6 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { createStore } from 'zustand';
 
-import { AppText } from '../../components/AppText.js';
-import { InterlaceDivider } from '../../components/artwork/InterlaceDivider.js';
-import { Screen, ScreenScrollView } from '../../components/Screen.js';
-import { SPACING } from '../../constants/theme.js';
-import { FONTS } from '../../constants/typography.js';
-import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
-import { formatNoteDate, getNoteDay } from '../../utils/journal/describeNote.js';
-import { collectTags, noteFormSchema } from '../../utils/journal/tags.js';
 import { DeleteNoteButton } from './DeleteNoteButton.js';
 import { LimitNotice } from './LimitNotice.js';
 import { NoteDayLine } from './NoteDayLine.js';
@@ -21,6 +13,14 @@ import { SaveFailureBanner, SaveStatus } from './SaveStatus.js';
 import { TagField } from './TagField.js';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard.js';
 import { useNoteSession } from './useNoteSession.js';
+import { AppText } from '../../components/AppText.js';
+import { InterlaceDivider } from '../../components/artwork/InterlaceDivider.js';
+import { Screen, ScreenScrollView } from '../../components/Screen.js';
+import { SPACING } from '../../constants/theme.js';
+import { FONTS } from '../../constants/typography.js';
+import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
+import { formatNoteDate, getNoteDay } from '../../utils/journal/describeNote.js';
+import { collectTags, noteFormSchema } from '../../utils/journal/tags.js';
 
 export function NoteEditor({ note, knownTags }) {
   const session = useNoteSession(note);

@@ -1,8 +1,8 @@
+import { NoteEditor } from './NoteEditor.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen } from '../../components/Screen.js';
 import { loadEditableNote } from '../../utils/database/journalQueries.js';
 import { useInitialQuery } from '../../utils/hooks/useQuery.js';
-import { NoteEditor } from './NoteEditor.js';
 
 export function NoteEditorScreen({ route }) {
   const noteQuery = useInitialQuery(loadEditableNote, route.params ?? {});

@@ -2,6 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DailyPrompts } from './DailyPrompts.js';
+import { ExportNotice } from './ExportNotice.js';
+import { NoteCard } from './NoteCard.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -15,9 +18,6 @@ import { SPACING } from '../../constants/theme.js';
 import { loadNotePage } from '../../utils/database/journalQueries.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
 import { groupNotesByMonth } from '../../utils/journal/describeNote.js';
-import { DailyPrompts } from './DailyPrompts.js';
-import { ExportNotice } from './ExportNotice.js';
-import { NoteCard } from './NoteCard.js';
 
 function usePagedNotes(query, tag) {
   const [paging, setPaging] = useState(null);
@@ -53,7 +53,7 @@ export const NoteList = memo(function NoteList({ query, tag, onClearFilters }) {
   const { pageQuery, loadMoreNotes } = usePagedNotes(query, tag);
   const page = pageQuery.latestData;
   const rows = useMemo(() => groupNotesByMonth(page?.notes ?? []), [page]);
-  const contentPadding = useContentPadding({ isTab: true });
+  const contentPadding = useContentPadding({ hasBottomBar: true });
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppTextInput } from '../../components/AppTextInput.js';
 import { NOTE_FIELDS } from '../../constants/journal.js';
-import { fitEdit } from '../../utils/journal/fitEdit.js';
+import { truncateNoteEdit } from '../../utils/journal/truncateNoteEdit.js';
 
 /**
  * The title or the body, growing with its text. TextInput's maxLength is not used, because it cuts a
@@ -22,7 +22,7 @@ export function NoteTextField({ control, name, onEdit, style, ...inputProps }) {
 
   function changeText(inputText) {
     const editedText = isSingleParagraph ? inputText.replace(/[\r\n]+/g, ' ') : inputText;
-    const { text, omittedCount } = fitEdit(value, editedText, maxLength);
+    const { text, omittedCount } = truncateNoteEdit(value, editedText, maxLength);
     onChange(text);
     onEdit({ name, length: text.length, omittedCount });
   }

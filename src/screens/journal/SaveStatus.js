@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { EditorAlert } from './EditorAlert.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { useIsUsingMemoryDatabase } from '../../utils/hooks/useIsUsingMemoryDatabase.js';
-import { EditorAlert } from './EditorAlert.js';
 
 const INDICATORS = {
   idle: { label: 'New entry', icon: 'create-outline', color: 'textSecondary' },

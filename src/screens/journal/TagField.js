@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
+import { AlertText } from '../../components/AlertText.js';
 import { AppTextInput } from '../../components/AppTextInput.js';
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { Icon } from '../../components/Icon.js';
@@ -66,11 +66,7 @@ export function TagField({ control, knownTags, onBlur }) {
           />
         </View>
       </ChipGroup>
-      {fieldState.error && (
-        <AppText role="alert" preset="caption" color="danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      {fieldState.error && <AlertText preset="caption">{fieldState.error.message}</AlertText>}
       {suggestions.length > 0 && (
         <ChipGroup isScrollable>
           {suggestions.map((tag) => (

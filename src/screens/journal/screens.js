@@ -1,4 +1,4 @@
-import { ROUTES } from '../../constants/routes.js';
 import { NoteEditorScreen } from './NoteEditorScreen.js';
+import { ROUTES } from '../../constants/routes.js';
 
 export const JOURNAL_SCREENS = { [ROUTES.noteEditor]: NoteEditorScreen };

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { COVER_FOIL_COLOR, COVER_SPINE_COLOR, SHELF_COVERS } from '../../constants/artwork.js';
 import { SPACING } from '../../constants/theme.js';
+import { applyOpacity } from '../../utils/applyOpacity.js';
 
 export const COVER_WIDTH = 108;
 
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     marginLeft: 5,
     borderWidth: 1,
     borderRadius: 3,
-    borderColor: `${COVER_FOIL_COLOR}88`,
+    borderColor: applyOpacity(COVER_FOIL_COLOR, 0.53),
   },
   title: { color: COVER_FOIL_COLOR, fontSize: 14, lineHeight: 16 },
   longTitle: { fontSize: 10.5, lineHeight: 13 },

@@ -1,3 +1,4 @@
+import { FavouriteCard } from './FavouriteCard.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { GroupedList } from '../../components/GroupedList.js';
@@ -7,7 +8,6 @@ import { EMBLEMS } from '../../constants/emblems.js';
 import { FAVOURITE_GROUP_LABELS } from '../../constants/library.js';
 import { listFavouritePreviews } from '../../utils/database/favouriteQueries.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
-import { FavouriteCard } from './FavouriteCard.js';
 
 function FavouriteList({ favourites, onBrowse }) {
   if (favourites.length === 0) {

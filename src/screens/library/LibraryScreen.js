@@ -1,5 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { ContinueReadingCard } from './ContinueReadingCard.js';
+import { LoreTiles } from './LoreTiles.js';
+import { Shelf } from './Shelf.js';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { Screen, ScreenScrollView } from '../../components/Screen.js';
@@ -9,15 +12,12 @@ import { ROUTES } from '../../constants/routes.js';
 import { SEARCH_PROMPT } from '../../constants/search.js';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { ContinueReadingCard } from './ContinueReadingCard.js';
-import { LoreTiles } from './LoreTiles.js';
-import { Shelf } from './Shelf.js';
 
 export function LibraryScreen({ navigation }) {
   const { colors } = useTheme();
   return (
     <Screen isTab title="Library">
-      <ScreenScrollView isTab>
+      <ScreenScrollView hasBottomBar>
         <Touchable
           label={SEARCH_PROMPT}
           onPress={() => navigation.navigate(ROUTES.search)}

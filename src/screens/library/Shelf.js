@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BookCover, COVER_WIDTH } from './BookCover.js';
 import { AppText } from '../../components/AppText.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Touchable } from '../../components/Touchable.js';
@@ -8,7 +9,6 @@ import { SPACING } from '../../constants/theme.js';
 import { listWorks } from '../../utils/database/textRepository.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
-import { BookCover, COVER_WIDTH } from './BookCover.js';
 
 export function Shelf() {
   const query = useContentQuery(listWorks);

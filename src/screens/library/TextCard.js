@@ -7,13 +7,13 @@ import { SPACING } from '../../constants/theme.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 
 /** One text of a collection, under its group's name if it is the first of that group. */
-export function TextCard({ text, chapters, startsGroup }) {
+export function TextCard({ text, chapters, isFirstInGroup }) {
   const openTarget = useOpenTarget();
   const isRead = chapters.every((chapter) => chapter.isRead);
   const extent = isRead ? `${text.extent} · Read` : text.extent;
   return (
     <>
-      {startsGroup && text.groupName && (
+      {isFirstInGroup && text.groupName && (
         <AppText role="heading" preset="overline" color="accent" style={styles.group}>
           {text.groupName}
         </AppText>

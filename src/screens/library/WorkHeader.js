@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BookCover } from './BookCover.js';
+import { WorkIntroduction } from './WorkIntroduction.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { DetailHeading } from '../../components/DetailHeading.js';
@@ -7,8 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { SectionHeading } from '../../components/SectionHeading.js';
 import { SPACING } from '../../constants/theme.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
-import { BookCover } from './BookCover.js';
-import { Introduction } from './Introduction.js';
+import { joinDetails } from '../../utils/text/joinDetails.js';
 
 export function WorkHeader({ work }) {
   const openTarget = useOpenTarget();
@@ -19,7 +20,7 @@ export function WorkHeader({ work }) {
     <View style={styles.header}>
       <DetailHeading
         artwork={<BookCover work={work} />}
-        overline={[work.groupName, work.extent].filter(Boolean).join(' · ')}
+        overline={joinDetails([work.groupName, work.extent])}
         title={work.title}
         subtitle={work.englishTitle === work.title ? null : work.englishTitle}
       />
@@ -33,7 +34,7 @@ export function WorkHeader({ work }) {
           })
         }
       />
-      <Introduction text={work.introduction} isCollapsible={chapters.length > 1} />
+      <WorkIntroduction text={work.introduction} isCollapsible={chapters.length > 1} />
       <SectionHeading
         trailing={
           <AppText

@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 
+import { AboutTextButton } from './AboutTextButton.js';
+import { TextCard } from './TextCard.js';
+import { WorkHeader } from './WorkHeader.js';
+import { Glow } from '../../components/artwork/Glow.js';
 import { ChapterCard } from '../../components/ChapterCard.js';
 import { ItemSeparator } from '../../components/ItemSeparator.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen, useContentPadding } from '../../components/Screen.js';
-import { Glow } from '../../components/artwork/Glow.js';
 import { getWorkWithProgress } from '../../utils/database/readingQueries.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
-import { AboutTextButton } from './AboutTextButton.js';
-import { TextCard } from './TextCard.js';
-import { WorkHeader } from './WorkHeader.js';
 
 export function WorkScreen({ route }) {
   const query = useRuntimeQuery(getWorkWithProgress, route.params.workId);
@@ -33,7 +33,7 @@ export function WorkScreen({ route }) {
       <TextCard
         text={item}
         chapters={chapters}
-        startsGroup={item.groupName !== work.texts[index - 1]?.groupName}
+        isFirstInGroup={item.groupName !== work.texts[index - 1]?.groupName}
       />
     );
   }

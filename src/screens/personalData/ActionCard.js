@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../components/AlertText.js';
 import { AppText } from '../../components/AppText.js';
 import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { SPACING } from '../../constants/theme.js';
 
-/** children are the buttons. problem is the message of the last one that failed. */
-export function ActionCard({ icon, color, title, description, problem, children }) {
+/** children are the buttons. errorMessage is the message of the last one that failed. */
+export function ActionCard({ icon, color, title, description, errorMessage, children }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -23,11 +24,7 @@ export function ActionCard({ icon, color, title, description, problem, children 
           </AppText>
         </View>
       </View>
-      {problem && (
-        <AppText role="alert" color="danger">
-          {problem}
-        </AppText>
-      )}
+      {errorMessage && <AlertText>{errorMessage}</AlertText>}
       {children}
     </Card>
   );

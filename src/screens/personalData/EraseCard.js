@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button.js';
 import { ActionCard } from './ActionCard.js';
 import { EraseDialog } from './EraseDialog.js';
+import { Button } from '../../components/Button.js';
 
 export function EraseCard() {
   const [isConfirming, setIsConfirming] = useState(false);

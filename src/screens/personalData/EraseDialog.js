@@ -1,23 +1,29 @@
+import { useDataAction } from './useDataAction.js';
+import { useBackupExport, useCorruptFileExport } from './useExports.js';
 import { Dialog } from '../../components/Dialog.js';
 import { eraseAllData } from '../../utils/backup/eraseAllData.js';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement.js';
 import { useIsUsingMemoryDatabase } from '../../utils/hooks/useIsUsingMemoryDatabase.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
 import { useToast } from '../../utils/hooks/useToast.js';
-import { useDataAction } from './useDataAction.js';
-import { useBackupExport, useDamagedFileExport } from './useExports.js';
 
 const MESSAGE =
   'Your journal, events, bind runes, favourites, progress, reminders and settings will be removed from this phone. This cannot be undone.';
-const DAMAGED_FILE_MESSAGE =
-  'The damaged file will be removed from this phone, with everything in it, and so will your settings and reminders. This cannot be undone.';
+const CORRUPT_FILE_MESSAGE =
+  'The damaged file will be removed from this phone, with everything in it. So will your settings, your reminders and anything you have written since opening the app. This cannot be undone.';
 
 export function EraseDialog({ onClose }) {
   const runtime = useRuntime();
   const showToast = useToast();
   const isUsingMemoryDatabase = useIsUsingMemoryDatabase();
   const backupExport = useBackupExport();
-  const damagedFileExport = useDamagedFileExport();
-  const exportAction = isUsingMemoryDatabase ? damagedFileExport : backupExport;
+  const corruptFileExport = useCorruptFileExport();
+  const exportActions = isUsingMemoryDatabase
+    ? [
+        { label: 'Export damaged file', ...corruptFileExport },
+        { label: 'Export new entries', ...backupExport },
+      ]
+    : [{ label: 'Export first', ...backupExport }];
 
   const eraseAction = useDataAction(async () => {
     const { isComplete } = await eraseAllData(runtime);
@@ -34,30 +40,32 @@ export function EraseDialog({ onClose }) {
     }
   }, 'Your data could not be erased. Please try again.');
 
+  const errorMessage = [eraseAction, ...exportActions].find(
+    (action) => action.errorMessage,
+  )?.errorMessage;
+  useAnnouncement(errorMessage);
+
   return (
     <Dialog
       title="Erase all your data?"
-      message={[
-        isUsingMemoryDatabase ? DAMAGED_FILE_MESSAGE : MESSAGE,
-        eraseAction.problem ?? exportAction.problem,
-      ]
+      message={[isUsingMemoryDatabase ? CORRUPT_FILE_MESSAGE : MESSAGE, errorMessage]
         .filter(Boolean)
         .join('\n\n')}
       actions={[
-        {
-          label: 'Export first',
+        ...exportActions.map((action) => ({
+          label: action.label,
           variant: 'secondary',
           icon: 'share-outline',
-          isBusy: exportAction.isBusy,
+          isBusy: action.isBusy,
           isDisabled: eraseAction.isBusy,
-          onPress: exportAction.run,
-        },
+          onPress: action.startAction,
+        })),
         {
           label: 'Erase everything',
           variant: 'danger',
           isBusy: eraseAction.isBusy,
-          isDisabled: exportAction.isBusy,
-          onPress: eraseAction.run,
+          isDisabled: exportActions.some((action) => action.isBusy),
+          onPress: eraseAction.startAction,
         },
       ]}
       onClose={() => !eraseAction.isBusy && onClose()}

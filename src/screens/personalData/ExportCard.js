@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button.js';
 import { ActionCard } from './ActionCard.js';
 import { useBackupExport, useMarkdownExport } from './useExports.js';
+import { Button } from '../../components/Button.js';
 
 export function ExportCard() {
   const backupExport = useBackupExport();
@@ -11,20 +11,20 @@ export function ExportCard() {
       color="accent"
       title="Keep a copy"
       description="One file holds your journal, events, favourites, progress and settings. Anyone who has it can read it."
-      problem={backupExport.problem ?? markdownExport.problem}
+      errorMessage={backupExport.errorMessage ?? markdownExport.errorMessage}
     >
       <Button
         label="Export all data"
         isBusy={backupExport.isBusy}
         isDisabled={markdownExport.isBusy}
-        onPress={backupExport.run}
+        onPress={backupExport.startAction}
       />
       <Button
         label="Export journal as Markdown"
         variant="secondary"
         isBusy={markdownExport.isBusy}
         isDisabled={backupExport.isBusy}
-        onPress={markdownExport.run}
+        onPress={markdownExport.startAction}
       />
     </ActionCard>
   );

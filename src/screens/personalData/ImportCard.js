@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
+import { ActionCard } from './ActionCard.js';
+import { ImportSheet } from './ImportSheet.js';
+import { useDataAction } from './useDataAction.js';
 import { Button } from '../../components/Button.js';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/backup.js';
 import { readBackupFile } from '../../utils/backup/readBackupFile.js';
 import { previewMerge } from '../../utils/database/backupRepository.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { ActionCard } from './ActionCard.js';
-import { ImportSheet } from './ImportSheet.js';
-import { useDataAction } from './useDataAction.js';
 
 export function ImportCard() {
   const { userDatabase, services } = useRuntime();
   const [preview, setPreview] = useState(null);
-  const { run, isBusy, problem } = useDataAction(async () => {
+  const { startAction, isBusy, errorMessage } = useDataAction(async () => {
     const file = await services.files.pickTextFile();
     if (file) {
       const backup = await readBackupFile(file);
@@ -26,9 +26,14 @@ export function ImportCard() {
       color="norse"
       title="Bring it back"
       description={`Add an export of up to ${MAX_BACKUP_MEGABYTES} MB to what is here. You will see what it adds first.`}
-      problem={problem && `${problem} Nothing has been changed.`}
+      errorMessage={errorMessage && `${errorMessage} Nothing has been changed.`}
     >
-      <Button label="Import from a file" variant="secondary" isBusy={isBusy} onPress={run} />
+      <Button
+        label="Import from a file"
+        variant="secondary"
+        isBusy={isBusy}
+        onPress={startAction}
+      />
       {preview && <ImportSheet {...preview} onClose={() => setPreview(null)} />}
     </ActionCard>
   );

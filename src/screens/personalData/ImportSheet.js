@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { useDataAction } from './useDataAction.js';
+import { AlertText } from '../../components/AlertText.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { FactTable } from '../../components/FactTable.js';
@@ -11,7 +13,6 @@ import { formatLocalDate, getLocalDate } from '../../utils/calendar/localDate.js
 import { mergeBackup } from '../../utils/database/backupRepository.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
 import { useToast } from '../../utils/hooks/useToast.js';
-import { useDataAction } from './useDataAction.js';
 
 /** Shows what a validated backup would change, and imports it. changes is the result of previewMerge. */
 export function ImportSheet({ backup, changes, onClose }) {
@@ -25,7 +26,7 @@ export function ImportSheet({ backup, changes, onClose }) {
   const hasAnythingNew = hasChanges || hasNewSettings;
   const exportDate = formatLocalDate(getLocalDate(backup.exportedAt), 'D MMMM YYYY');
 
-  const { run, isBusy, problem } = useDataAction(async () => {
+  const { startAction, isBusy, errorMessage } = useDataAction(async () => {
     await mergeBackup(userDatabase, backup);
     if (shouldApplySettings) {
       await settingsStore.getState().updateSettings(backup.settings);
@@ -52,17 +53,13 @@ export function ImportSheet({ backup, changes, onClose }) {
           onChange={setShouldApplySettings}
         />
       )}
-      {problem && (
-        <AppText role="alert" color="danger">
-          {problem}
-        </AppText>
-      )}
+      {errorMessage && <AlertText>{errorMessage}</AlertText>}
       {hasAnythingNew ? (
         <Button
           label="Import"
           isBusy={isBusy}
           isDisabled={!hasChanges && !shouldApplySettings}
-          onPress={run}
+          onPress={startAction}
         />
       ) : (
         <Button label="Done" variant="secondary" onPress={onClose} />

@@ -1,3 +1,8 @@
+import { CorruptFileCard } from './CorruptFileCard.js';
+import { EraseCard } from './EraseCard.js';
+import { ExportCard } from './ExportCard.js';
+import { ImportCard } from './ImportCard.js';
+import { RecordCounts } from './RecordCounts.js';
 import { AppText } from '../../components/AppText.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { Glow } from '../../components/artwork/Glow.js';
@@ -5,11 +10,6 @@ import { Medallion } from '../../components/artwork/Medallion.js';
 import { Screen, ScreenScrollView } from '../../components/Screen.js';
 import { EMBLEMS } from '../../constants/emblems.js';
 import { useIsUsingMemoryDatabase } from '../../utils/hooks/useIsUsingMemoryDatabase.js';
-import { DamagedFileCard } from './DamagedFileCard.js';
-import { EraseCard } from './EraseCard.js';
-import { ExportCard } from './ExportCard.js';
-import { ImportCard } from './ImportCard.js';
-import { RecordCounts } from './RecordCounts.js';
 
 export function PersonalDataScreen() {
   const isUsingMemoryDatabase = useIsUsingMemoryDatabase();
@@ -26,7 +26,7 @@ export function PersonalDataScreen() {
           Nothing is uploaded, and your data is left out of iCloud and Android backups. An export is
           the way to move it to a new phone.
         </AppText>
-        {isUsingMemoryDatabase ? <DamagedFileCard /> : <RecordCounts />}
+        {isUsingMemoryDatabase ? <CorruptFileCard /> : <RecordCounts />}
         <ExportCard />
         <ImportCard />
         <EraseCard />

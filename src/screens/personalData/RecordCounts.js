@@ -5,7 +5,7 @@ import { BACKUP_SECTION_NOUNS } from '../../constants/backup.js';
 import { SPACING } from '../../constants/theme.js';
 import { countRecords } from '../../utils/database/backupRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
-import { formatCount, formatNumber } from '../../utils/journal/formatCount.js';
+import { formatCount, formatNumber } from '../../utils/text/formatCount.js';
 
 const SECTION_LABELS = {
   notes: 'Entries',

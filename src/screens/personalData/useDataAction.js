@@ -1,26 +1,22 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { describeBackupError } from '../../utils/backup/describeBackupError.js';
 
 /**
- * Returns { run, isBusy, problem }. problem is the message that action resolved to, or that
+ * Returns { startAction, isBusy, errorMessage }. errorMessage is the message that action resolved to, or that
  * of its error. It stays on screen, since a toast is too brief to read and cannot cover a dialog.
  */
 export function useDataAction(action, failureMessage) {
   const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
 
-  async function run() {
+  async function startAction() {
     setIsBusy(true);
-    setProblem(null);
+    setErrorMessage(null);
     const message = await action().catch((error) => describeBackupError(error, failureMessage));
-    if (message) {
-      setProblem(message);
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    setErrorMessage(message || null);
     setIsBusy(false);
   }
 
-  return { run, isBusy, problem };
+  return { startAction, isBusy, errorMessage };
 }

@@ -1,9 +1,9 @@
+import { useDataAction } from './useDataAction.js';
 import { buildBackupFile } from '../../utils/backup/buildBackupFile.js';
 import { buildMarkdownFile } from '../../utils/backup/buildMarkdownFile.js';
 import { hasNotes } from '../../utils/database/noteRepository.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { formatCount } from '../../utils/journal/formatCount.js';
-import { useDataAction } from './useDataAction.js';
+import { formatCount } from '../../utils/text/formatCount.js';
 
 const FAILURE_MESSAGE =
   'The file could not be exported. Check that this phone has free space, then try again.';
@@ -35,7 +35,7 @@ export function useMarkdownExport() {
   }, FAILURE_MESSAGE);
 }
 
-export function useDamagedFileExport() {
+export function useCorruptFileExport() {
   const { files } = useRuntime().services;
   return useDataAction(files.shareUserDatabaseFile, FAILURE_MESSAGE);
 }

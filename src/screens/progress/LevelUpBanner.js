@@ -21,21 +21,21 @@ const MEDALLION_ANIMATION = ZoomIn.delay(150).duration(450);
 export function LevelUpBanner() {
   const { xpStore } = useRuntime();
   const insets = useSafeAreaInsets();
-  const { celebratedLevel, totalXp } = useStore(xpStore);
+  const { announcedLevel, totalXp } = useStore(xpStore);
 
   useEffect(() => {
-    if (celebratedLevel === null) {
+    if (announcedLevel === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(`You have reached level ${celebratedLevel}`);
+    AccessibilityInfo.announceForAccessibility(`You have reached level ${announcedLevel}`);
     const timeoutId = setTimeout(
-      () => xpStore.setState({ celebratedLevel: null }),
+      () => xpStore.setState({ announcedLevel: null }),
       VISIBLE_DURATION_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [celebratedLevel, xpStore]);
+  }, [announcedLevel, xpStore]);
 
-  if (celebratedLevel === null) {
+  if (announcedLevel === null) {
     return null;
   }
   const { title, nextLevelXp } = getLevelProgress(totalXp);
@@ -54,7 +54,7 @@ export function LevelUpBanner() {
           <AppText preset="overline" color="accent">
             Your knowledge grows
           </AppText>
-          <AppText role="heading" preset="heading">{`Level ${celebratedLevel} · ${title}`}</AppText>
+          <AppText role="heading" preset="heading">{`Level ${announcedLevel} · ${title}`}</AppText>
           <AppText
             isCompact
             preset="caption"

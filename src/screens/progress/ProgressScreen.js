@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { ProgressRow } from './ProgressRow.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
@@ -20,7 +21,6 @@ import { SPACING } from '../../constants/theme.js';
 import { XP_RULES } from '../../constants/xp.js';
 import { getProgress } from '../../utils/database/progressQueries.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
-import { ProgressRow } from './ProgressRow.js';
 
 function XpSources({ pointsByReason }) {
   const maxPoints = Math.max(1, ...Object.values(pointsByReason));

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ExplanationCard } from './ExplanationCard.js';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { SPACING } from '../../constants/theme.js';
-import { ExplanationCard } from './ExplanationCard.js';
 
 function AnswerLine({ label, text, icon, color }) {
   return (

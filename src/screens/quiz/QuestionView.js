@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AnswerOption } from './AnswerOption.js';
+import { ExplanationCard } from './ExplanationCard.js';
 import { AppText } from '../../components/AppText.js';
 import { EmblemBadge } from '../../components/artwork/EmblemBadge.js';
 import { RuneText } from '../../components/RuneText.js';
@@ -9,20 +11,18 @@ import { ScreenScrollView } from '../../components/Screen.js';
 import { QUIZ_TOPIC_DETAILS } from '../../constants/quiz.js';
 import { SPACING } from '../../constants/theme.js';
 import { useServices } from '../../utils/hooks/useRuntime.js';
-import { AnswerOption } from './AnswerOption.js';
-import { ExplanationCard } from './ExplanationCard.js';
 
 // In a shorter window, a full-size badge would push the last option out of view.
-const MIN_ROOMY_HEIGHT = 700;
+const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 /** A glyph is not announced: it illustrates the question, and its name could be the answer. */
 function QuestionBadge({ topic, glyph }) {
-  const isRoomy = useWindowDimensions().height >= MIN_ROOMY_HEIGHT;
+  const hasFullLayout = useWindowDimensions().height >= MIN_FULL_LAYOUT_HEIGHT;
   const { emblem, color } = QUIZ_TOPIC_DETAILS[topic];
   if (!glyph) {
-    return isRoomy && <EmblemBadge name={emblem} color={color} size={72} />;
+    return hasFullLayout && <EmblemBadge name={emblem} color={color} size={72} />;
   }
-  const size = isRoomy ? 104 : 60;
+  const size = hasFullLayout ? 104 : 60;
   return (
     <EmblemBadge size={size}>
       <RuneText size={size * 0.6} allowFontScaling={false}>
@@ -52,7 +52,7 @@ export function QuestionView({ question, chosenAnswer, onAnswer }) {
 
   return (
     <ScreenScrollView
-      isTab
+      hasBottomBar
       ref={scrollViewRef}
       onContentSizeChange={() =>
         isAnswered && scrollViewRef.current.scrollToEnd({ animated: !isMotionReduced })

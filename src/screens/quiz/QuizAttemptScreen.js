@@ -1,15 +1,12 @@
-import { useCallback } from 'react';
-
+import { QuizQuestions } from './QuizQuestions.js';
+import { QuizResults } from './QuizResults.js';
+import { useAttemptResult } from './useAttemptResult.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen } from '../../components/Screen.js';
 import { QUIZ_TOPIC_LABELS } from '../../constants/quiz.js';
 import { createQuizAttempt } from '../../utils/database/quizRepository.js';
-import { useContentQuery } from '../../utils/hooks/useQuery.js';
-import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { QuizQuestions } from './QuizQuestions.js';
-import { QuizResults } from './QuizResults.js';
-import { useAttemptResult } from './useAttemptResult.js';
+import { useInitialQuery } from '../../utils/hooks/useQuery.js';
 
 function QuizAttempt({ attempt, onRestart }) {
   const { result, finishAttempt } = useAttemptResult(attempt);
@@ -27,11 +24,7 @@ function QuizAttempt({ attempt, onRestart }) {
 
 export function QuizAttemptScreen({ route }) {
   const { topic } = route.params;
-  const runtime = useRuntime();
-  // useRuntimeQuery would draw new questions on every write and every return to this screen.
-  const query = useContentQuery(
-    useCallback(() => createQuizAttempt(runtime, topic), [runtime, topic]),
-  );
+  const query = useInitialQuery(createQuizAttempt, topic);
   const attempt = query.data;
   return (
     <Screen title={`${QUIZ_TOPIC_LABELS[topic]} quiz`} backdrop={<Glow centerY={200} />}>

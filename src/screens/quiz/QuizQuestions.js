@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswerTrack } from './AnswerTrack.js';
+import { LeaveQuizGuard } from './LeaveQuizGuard.js';
+import { QuestionView } from './QuestionView.js';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { useContentPadding } from '../../components/Screen.js';
 import { SPACING } from '../../constants/theme.js';
-import { AnswerTrack } from './AnswerTrack.js';
-import { LeaveQuizGuard } from './LeaveQuizGuard.js';
-import { QuestionView } from './QuestionView.js';
 
 /** Asks the attempt's questions in turn, then calls onFinish(answers). */
 export function QuizQuestions({ attempt, onFinish }) {

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { AnswerTrack } from './AnswerTrack.js';
+import { MissedQuestionCard } from './MissedQuestionCard.js';
+import { AlertText } from '../../components/AlertText.js';
 import { AppText } from '../../components/AppText.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
 import { Button } from '../../components/Button.js';
@@ -10,8 +13,6 @@ import { ScreenScrollView } from '../../components/Screen.js';
 import { SectionHeading } from '../../components/SectionHeading.js';
 import { SPACING } from '../../constants/theme.js';
 import { useSetting } from '../../utils/hooks/useSetting.js';
-import { AnswerTrack } from './AnswerTrack.js';
-import { MissedQuestionCard } from './MissedQuestionCard.js';
 
 function ScoreMedallion({ correctCount, questionCount, points }) {
   const isXpShown = !useSetting('isXpHidden') && points > 0;
@@ -54,9 +55,9 @@ export function QuizResults({ questions, result, onRetrySave, onRestart }) {
       <AnswerTrack questions={questions} answers={result.answers} />
       {result.saveStatus === 'failed' && (
         <Card borderColor="danger" style={styles.failure}>
-          <AppText role="alert" color="danger" align="center">
+          <AlertText align="center">
             This result could not be saved. Your phone’s storage may be full.
-          </AppText>
+          </AlertText>
           <Button label="Save again" variant="secondary" onPress={onRetrySave} />
         </Card>
       )}

@@ -1,3 +1,4 @@
+import { TopicCard } from './TopicCard.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { Glow } from '../../components/artwork/Glow.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
@@ -8,7 +9,6 @@ import { EMBLEMS } from '../../constants/emblems.js';
 import { QUIZ_TOPIC_LABELS } from '../../constants/quiz.js';
 import { listQuizResults } from '../../utils/database/quizRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
-import { TopicCard } from './TopicCard.js';
 
 function TopicList({ results }) {
   const artwork = (

@@ -1,6 +1,6 @@
-import { ROUTES } from '../../constants/routes.js';
 import { QuizAttemptScreen } from './QuizAttemptScreen.js';
 import { QuizTopicsScreen } from './QuizTopicsScreen.js';
+import { ROUTES } from '../../constants/routes.js';
 
 export const QUIZ_SCREENS = {
   [ROUTES.quiz]: QuizTopicsScreen,

@@ -1,10 +1,5 @@
 import { useCallback, useState } from 'react';
 
-import { FavouriteButton } from '../../components/FavouriteButton.js';
-import { IconButton } from '../../components/IconButton.js';
-import { Screen } from '../../components/Screen.js';
-import { useSetting } from '../../utils/hooks/useSetting.js';
-import { useSpeech } from '../../utils/hooks/useSpeech.js';
 import { ContentsSheet } from './ContentsSheet.js';
 import { EntryPreviewSheet } from './EntryPreviewSheet.js';
 import { PassageList } from './PassageList.js';
@@ -12,18 +7,26 @@ import { PassageSheet } from './PassageSheet.js';
 import { SpeechBar } from './SpeechBar.js';
 import { TextSizeSheet } from './TextSizeSheet.js';
 import { useReadingProgress } from './useReadingProgress.js';
+import { FavouriteButton } from '../../components/FavouriteButton.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
+import { useSetting } from '../../utils/hooks/useSetting.js';
+import { useSpeech } from '../../utils/hooks/useSpeech.js';
 
 function getSpokenText({ speaker, body }) {
   return [speaker, body].filter(Boolean).join(' ').replace(/\n/g, ' ');
 }
 
-export function ChapterReader({ chapter, initialIndex, targetPassageId }) {
+export function ChapterReader({ chapter, initialIndex, targetPassageId, isLookup }) {
   const fontSize = useSetting('readingFontSize');
+  const openTarget = useOpenTarget();
   const speech = useSpeech(chapter.id);
-  const { getCurrentIndex, setCurrentIndex, markChapterRead } = useReadingProgress(
+  const { getCurrentIndex, setCurrentIndex, markChapterRead } = useReadingProgress({
     chapter,
     initialIndex,
-  );
+    isLookup,
+  });
   const [sheet, setSheet] = useState(null);
 
   const closeSheet = () => setSheet(null);
@@ -32,6 +35,12 @@ export function ChapterReader({ chapter, initialIndex, targetPassageId }) {
     [],
   );
   const openEntrySheet = useCallback((entryId) => setSheet({ name: 'entry', entryId }), []);
+
+  // iOS cannot replace one sheet with another, so a name in the passage sheet opens the entry itself.
+  function openEntry(entryId) {
+    closeSheet();
+    openTarget({ targetType: 'entry', targetId: entryId });
+  }
 
   function listenFrom(passageIndex) {
     closeSheet();
@@ -79,7 +88,7 @@ export function ChapterReader({ chapter, initialIndex, targetPassageId }) {
         <PassageSheet
           passage={chapter.passages[sheet.passageIndex]}
           onListen={() => listenFrom(sheet.passageIndex)}
-          onPressName={openEntrySheet}
+          onPressName={openEntry}
           onClose={closeSheet}
         />
       )}

@@ -10,6 +10,7 @@ import { getEntry } from '../../utils/database/entryRepository.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
 import { getEntryOverline } from '../../utils/lore/describeEntry.js';
+import { joinDetails } from '../../utils/text/joinDetails.js';
 
 function EntryPreview({ entry, onOpen }) {
   const firstParagraph = entry.paragraphs.find((paragraph) => paragraph.segments);
@@ -43,7 +44,7 @@ export function EntryPreviewSheet({ entryId, onClose }) {
   }
 
   return (
-    <Sheet title={[entry?.title, entry?.englishName].filter(Boolean).join(' · ')} onClose={onClose}>
+    <Sheet title={joinDetails([entry?.title, entry?.englishName])} onClose={onClose}>
       {entry ? (
         <EntryPreview entry={entry} onOpen={openEntry} />
       ) : (

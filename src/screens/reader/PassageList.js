@@ -1,34 +1,34 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ChapterEnd } from './ChapterEnd.js';
+import { PassageRow } from './PassageRow.js';
+import { usePassageScroll } from './usePassageScroll.js';
 import { DetailHeading } from '../../components/DetailHeading.js';
 import { SPACING } from '../../constants/theme.js';
 import { listFavouriteIds } from '../../utils/database/favouriteRepository.js';
 import { useUserQuery } from '../../utils/hooks/useQuery.js';
 import { useRuntime } from '../../utils/hooks/useRuntime.js';
-import { ChapterEnd } from './ChapterEnd.js';
-import { PassageRow } from './PassageRow.js';
 
-// The end is a row of its own, so that it counts only once it has been on screen.
-const END_ITEM = { id: 'end', kind: 'end' };
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12, minimumViewTime: 300 };
-
-function useFollowSpeech(listRef, chapterId) {
+function useFollowSpeech(chapterId, scrollToPassage) {
   const { speechStore } = useRuntime();
   const isMotionReduced = useReducedMotion();
   useEffect(
     () =>
       speechStore.subscribe((state, previousState) => {
         if (state.ownerId === chapterId && state.index !== previousState.index) {
-          listRef.current.scrollToIndex({ index: state.index, animated: !isMotionReduced });
+          scrollToPassage(state.index, !isMotionReduced);
         }
       }),
-    [chapterId, isMotionReduced, listRef, speechStore],
+    [chapterId, isMotionReduced, scrollToPassage, speechStore],
   );
 }
 
+/**
+ * Every passage is mounted, since no chapter has more than about 80. FlashList 2.0 overlaps rows of
+ * unequal height when it opens at an index, and opening at a passage must be exact.
+ */
 export function PassageList({
   chapter,
   targetPassageId,
@@ -38,66 +38,52 @@ export function PassageList({
   onPressPassage,
   onPressName,
 }) {
-  const listRef = useRef(null);
-  const hasReportedViewableItems = useRef(false);
+  const passageCount = chapter.passages.length;
   const [initialIndex] = useState(getInitialIndex);
-  const items = useMemo(() => [...chapter.passages, END_ITEM], [chapter]);
   const { data: starredIds = [] } = useUserQuery(listFavouriteIds, 'passage');
-  useFollowSpeech(listRef, chapter.id);
+  const { scrollViewRef, isMeasured, setBlockHeight, scrollToPassage, trackScroll, trackViewport } =
+    usePassageScroll({ passageCount, initialIndex, onChangePosition, onReachEnd });
+  useFollowSpeech(chapter.id, scrollToPassage);
 
-  function trackViewableItems({ viewableItems }) {
-    const indexes = viewableItems.map((token) => token.index);
-    const isEndVisible = indexes.includes(chapter.passages.length);
-    // The first report shows where the list opened. The user has not moved yet.
-    const hasMoved = hasReportedViewableItems.current;
-    hasReportedViewableItems.current = true;
-
-    if (hasMoved && indexes.length > 0) {
-      onChangePosition(Math.min(...indexes, chapter.passages.length - 1));
-    }
-    if (isEndVisible && (hasMoved || initialIndex === 0)) {
-      onReachEnd();
-    }
-  }
-
-  function renderItem({ item, index }) {
-    if (item === END_ITEM) {
-      return <ChapterEnd chapter={chapter} onFinish={onReachEnd} />;
-    }
-    return (
-      <PassageRow
-        passage={item}
-        index={index}
-        chapterId={chapter.id}
-        isStarred={starredIds.includes(item.id)}
-        isTarget={item.id === targetPassageId}
-        onPress={onPressPassage}
-        onPressName={onPressName}
-      />
-    );
-  }
+  const getBlockProps = (blockIndex) => ({
+    testID: 'reader-block',
+    onLayout: (event) => setBlockHeight(blockIndex, event.nativeEvent.layout.height),
+  });
 
   return (
-    <FlashList
-      ref={listRef}
+    <ScrollView
+      ref={scrollViewRef}
       testID="passage-list"
-      data={items}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.kind}
-      renderItem={renderItem}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={trackViewableItems}
-      ListHeaderComponent={
-        <View style={styles.heading}>
-          <DetailHeading overline={chapter.label} title={chapter.heading} />
+      scrollEventThrottle={16}
+      onScroll={trackScroll}
+      onLayout={trackViewport}
+      style={!isMeasured && initialIndex > 0 && styles.hidden}
+    >
+      <View {...getBlockProps(0)} style={styles.heading}>
+        <DetailHeading overline={chapter.label} title={chapter.heading} />
+      </View>
+      {chapter.passages.map((passage, index) => (
+        <View key={passage.id} {...getBlockProps(index + 1)}>
+          <PassageRow
+            passage={passage}
+            index={index}
+            chapterId={chapter.id}
+            isStarred={starredIds.includes(passage.id)}
+            isTarget={passage.id === targetPassageId}
+            onPress={onPressPassage}
+            onPressName={onPressName}
+          />
         </View>
-      }
-    />
+      ))}
+      <View {...getBlockProps(passageCount + 1)}>
+        <ChapterEnd chapter={chapter} onFinish={onReachEnd} />
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   heading: {
     paddingHorizontal: SPACING.screen,
     paddingTop: SPACING.small,

@@ -5,14 +5,12 @@ import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { NameLink } from '../../components/NameLink.js';
 import { Touchable } from '../../components/Touchable.js';
-import { RADII, SPACING } from '../../constants/theme.js';
+import { PRESS_DELAY_MS, RADII, SPACING } from '../../constants/theme.js';
 import { FONTS } from '../../constants/typography.js';
+import { applyOpacity } from '../../utils/applyOpacity.js';
 import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
 import { useSpeechState } from '../../utils/hooks/useSpeech.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-
-// A touch that turns into a scroll within this time does not flash the row.
-const PRESS_DELAY_MS = 130;
 
 function describePassage({ label, speaker, body, note }, isStarred) {
   return [isStarred ? `${label}, starred.` : `${label}.`, speaker, body, note && `Note: ${note}`]
@@ -47,7 +45,7 @@ export const PassageRow = memo(function PassageRow({
       style={[
         styles.row,
         kind !== 'prose' && styles.verseRow,
-        { borderColor: isTarget ? `${colors.accent}66` : 'transparent' },
+        { borderColor: isTarget ? applyOpacity(colors.accent, 0.4) : 'transparent' },
         (isSpoken || isTarget) && {
           backgroundColor: isSpoken ? colors.accentSurface : colors.surface,
         },
@@ -86,7 +84,7 @@ export const PassageRow = memo(function PassageRow({
         </AppText>
       </View>
       {note && (
-        <View style={[styles.note, { borderColor: `${colors.accent}66` }]}>
+        <View style={[styles.note, { borderColor: applyOpacity(colors.accent, 0.4) }]}>
           <AppText color="textSecondary" style={noteStyle}>
             {note}
           </AppText>

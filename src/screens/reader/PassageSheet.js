@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,12 +7,12 @@ import { Icon } from '../../components/Icon.js';
 import { SharePreview } from '../../components/SharePreview.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Touchable } from '../../components/Touchable.js';
-import { ROUTES } from '../../constants/routes.js';
 import { SPACING } from '../../constants/theme.js';
 import { useCopyText } from '../../utils/hooks/useCopyText.js';
 import { useFavourite } from '../../utils/hooks/useFavourite.js';
+import { useOpenNoteEditor } from '../../utils/hooks/useOpenNoteEditor.js';
 
-function ActionRow({ icon, label, onPress }) {
+function PassageAction({ icon, label, onPress }) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.action}>
       <Icon name={icon} color="accent" />
@@ -39,7 +38,7 @@ function NameChips({ segments, onPressName }) {
 }
 
 export function PassageSheet({ passage, onListen, onPressName, onClose }) {
-  const navigation = useNavigation();
+  const openNoteEditor = useOpenNoteEditor();
   const copyText = useCopyText();
   const target = { targetType: 'passage', targetId: passage.id, label: passage.citation };
   const { isFavourite, toggleFavourite } = useFavourite(target);
@@ -71,24 +70,26 @@ export function PassageSheet({ passage, onListen, onPressName, onClose }) {
       </AppText>
       <View>
         <NameChips segments={passage.segments} onPressName={onPressName} />
-        <ActionRow
+        <PassageAction
           icon={isFavourite ? 'star' : 'star-outline'}
           label={isFavourite ? 'Remove star' : 'Star'}
           onPress={closeAfter(toggleFavourite)}
         />
-        <ActionRow
+        <PassageAction
           icon="copy-outline"
           label="Copy with citation"
           onPress={closeAfter(() => copyText(`${passage.body}\n— ${passage.citation}`))}
         />
-        <ActionRow icon="image-outline" label="Share as image" onPress={() => setIsSharing(true)} />
-        <ActionRow icon="headset-outline" label="Listen from here" onPress={onListen} />
-        <ActionRow
+        <PassageAction
+          icon="image-outline"
+          label="Share as image"
+          onPress={() => setIsSharing(true)}
+        />
+        <PassageAction icon="headset-outline" label="Listen from here" onPress={onListen} />
+        <PassageAction
           icon="create-outline"
           label="Write a note"
-          onPress={closeAfter(() =>
-            navigation.push(ROUTES.noteEditor, { origin: { ...target, quote: passage.body } }),
-          )}
+          onPress={closeAfter(() => openNoteEditor({ ...target, quote: passage.body }))}
         />
       </View>
     </Sheet>

@@ -1,11 +1,11 @@
+import { ChapterReader } from './ChapterReader.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen } from '../../components/Screen.js';
-import { openChapter } from '../../utils/database/readingQueries.js';
+import { loadChapterPosition } from '../../utils/database/readingQueries.js';
 import { useInitialQuery } from '../../utils/hooks/useQuery.js';
-import { ChapterReader } from './ChapterReader.js';
 
 export function ReaderScreen({ route }) {
-  const query = useInitialQuery(openChapter, route.params);
+  const query = useInitialQuery(loadChapterPosition, route.params);
 
   if (!query.data) {
     return (
@@ -14,5 +14,11 @@ export function ReaderScreen({ route }) {
       </Screen>
     );
   }
-  return <ChapterReader {...query.data} targetPassageId={route.params.passageId} />;
+  return (
+    <ChapterReader
+      {...query.data}
+      targetPassageId={route.params.passageId}
+      isLookup={route.params.isLookup}
+    />
+  );
 }

@@ -57,11 +57,13 @@ export function SpeechBar({ chapter, onListen, onStop }) {
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      {status === 'playing' ? (
-        <IconButton label="Pause" icon="pause" onPress={pause} {...mainButtonColors} />
-      ) : (
-        <IconButton label="Play" icon="play" onPress={resume} {...mainButtonColors} />
-      )}
+      <IconButton
+        label="Stop listening"
+        icon="close"
+        size={20}
+        color="textSecondary"
+        onPress={onStop}
+      />
       <View style={styles.status}>
         <AppText
           isCompact
@@ -90,13 +92,12 @@ export function SpeechBar({ chapter, onListen, onStop }) {
       />
       {/* An utterance keeps the rate that it started with, so the passage restarts. */}
       <RateButton onChange={() => seek(index)} />
-      <IconButton
-        label="Stop listening"
-        icon="close"
-        size={20}
-        color="textSecondary"
-        onPress={onStop}
-      />
+      {/* Where the Listen button was, so that a double tap does not close the player. */}
+      {status === 'playing' ? (
+        <IconButton label="Pause" icon="pause" onPress={pause} {...mainButtonColors} />
+      ) : (
+        <IconButton label="Play" icon="play" onPress={resume} {...mainButtonColors} />
+      )}
     </View>
   );
 }
@@ -116,7 +117,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
-  status: { flex: 1, gap: 2, paddingLeft: SPACING.small },
+  status: { flex: 1, gap: 2 },
   label: { fontSize: 15 },
   rate: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton.js';
-import { Screen } from '../../components/Screen.js';
-import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { ROUTES } from '../../constants/routes.js';
-import { SPACING } from '../../constants/theme.js';
 import { BindRunePanel } from './bindRune/BindRunePanel.js';
 import { BirthRunePanel } from './birthRune/BirthRunePanel.js';
 import { RuneLibraryPanel } from './library/RuneLibraryPanel.js';
 import { SurnamePanel } from './surname/SurnamePanel.js';
 import { TranslatorPanel } from './translator/TranslatorPanel.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Screen } from '../../components/Screen.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { ROUTES } from '../../constants/routes.js';
+import { SPACING } from '../../constants/theme.js';
 
 const SEGMENTS = [
   { value: 'library', label: 'Library', panel: <RuneLibraryPanel /> },

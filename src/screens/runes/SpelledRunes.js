@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { useRuneSpeller } from './useRuneSpeller.js';
 import { RuneText } from '../../components/RuneText.js';
 import { RUNE_SCRIPTS } from '../../constants/runeScripts.js';
-import { useRuneSpeller } from './useRuneSpeller.js';
 
 /** Centred runes in their script's colour, which a screen reader announces by name. */
 export function SpelledRunes({ script, children, ...textProps }) {

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SearchResultCard } from './SearchResultCard.js';
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { GroupedList } from '../../components/GroupedList.js';
 import { SEARCH_GROUP_LABELS } from '../../constants/search.js';
 import { SPACING } from '../../constants/theme.js';
-import { SearchResultCard } from './SearchResultCard.js';
 
 /** The results under their headings, with chips that narrow them to one group. */
 export function ResultGroups({ sections, query }) {

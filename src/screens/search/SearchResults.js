@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ResultGroups } from './ResultGroups.js';
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
@@ -9,7 +10,6 @@ import { MIN_QUERY_LENGTH, SUGGESTED_QUERIES } from '../../constants/search.js';
 import { searchEverything } from '../../utils/database/searchQueries.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
 import { normalizeSearchText } from '../../utils/search/normalizeSearchText.js';
-import { ResultGroups } from './ResultGroups.js';
 
 function Suggestions({ onSuggest }) {
   return (

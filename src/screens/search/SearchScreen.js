@@ -2,11 +2,11 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { SearchResults } from './SearchResults.js';
 import { Screen } from '../../components/Screen.js';
 import { SearchField } from '../../components/SearchField.js';
 import { MAX_QUERY_LENGTH, SEARCH_PROMPT } from '../../constants/search.js';
 import { SPACING } from '../../constants/theme.js';
-import { SearchResults } from './SearchResults.js';
 
 export function SearchScreen() {
   const [query, setQuery] = useState('');

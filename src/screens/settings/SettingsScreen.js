@@ -74,7 +74,8 @@ export function SettingsScreen({ navigation }) {
             onChange={(value) => updateSettings({ speechRate: value })}
           />
           <AppText preset="caption" color="textSecondary">
-            Texts are read by this phone’s own voice. Your journal is never spoken.
+            Texts are read by this phone’s own voice; if you hear nothing, turn Silent Mode off.
+            Your journal is never spoken.
           </AppText>
         </Card>
         <SectionHeading>More</SectionHeading>

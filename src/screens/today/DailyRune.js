@@ -1,22 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RunestoneScene } from './RunestoneScene.js';
 import { AppText } from '../../components/AppText.js';
 import { MoonIcon } from '../../components/artwork/MoonIcon.js';
 import { Touchable } from '../../components/Touchable.js';
-import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { SPACING } from '../../constants/theme.js';
+import { PRESS_DELAY_MS, SPACING } from '../../constants/theme.js';
 import { getMoonPhase } from '../../utils/calendar/getMoonPhase.js';
 import { getRune } from '../../utils/database/runeRepository.js';
 import { useAwardXp } from '../../utils/hooks/useAwardXp.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../utils/hooks/useQuery.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { getDailyRuneIndex } from '../../utils/runes/getDailyRuneIndex.js';
-import { RunestoneScene } from './RunestoneScene.js';
+import { getDailyRune } from '../../utils/runes/getDailyRune.js';
 
 export function DailyRune({ localDate, sceneHeight }) {
   const { isDark } = useTheme();
-  const rune = ELDER_FUTHARK[getDailyRuneIndex(localDate)];
+  const rune = getDailyRune(localDate);
   const { data: details } = useContentQuery(getRune, rune.id);
   const openTarget = useOpenTarget();
   const awardXp = useAwardXp();
@@ -30,7 +29,7 @@ export function DailyRune({ localDate, sceneHeight }) {
     <Touchable
       label={`Rune of the Day, ${rune.name}`}
       accessibilityHint={details?.keywords}
-      unstable_pressDelay={130}
+      unstable_pressDelay={PRESS_DELAY_MS}
       onPress={openRune}
     >
       <RunestoneScene rune={rune} height={sceneHeight} />

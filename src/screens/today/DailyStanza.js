@@ -19,7 +19,9 @@ export function DailyStanza({ localDate }) {
   return (
     <Card
       label={`Stanza of the day, ${passage.citation}. ${passage.body}`}
-      onPress={() => openTarget({ targetType: 'passage', targetId: passage.id })}
+      onPress={() =>
+        openTarget({ targetType: 'passage', targetId: passage.id }, { isLookup: true })
+      }
       style={styles.card}
     >
       <AppText preset="overline" color="accent" align="center">

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
+import * as paths from './landscapePaths.js';
 import { LANDSCAPE_COLORS, MOON_COLORS, SUN_COLOR } from '../../constants/artwork.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import * as paths from './landscapePaths.js';
 
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 

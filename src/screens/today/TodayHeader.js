@@ -8,6 +8,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../../constants/theme.js';
 import { OLD_NORSE_WEEKDAYS } from '../../constants/weekdays.js';
 import { getMoonPhase } from '../../utils/calendar/getMoonPhase.js';
 import { formatLocalDate, getWeekdayIndex } from '../../utils/calendar/localDate.js';
+import { joinDetails } from '../../utils/text/joinDetails.js';
 
 export function TodayHeader({ localDate, traditionalDate }) {
   const navigation = useNavigation();
@@ -21,7 +22,7 @@ export function TodayHeader({ localDate, traditionalDate }) {
       <View style={styles.titleRow}>
         <View style={styles.text}>
           <AppText isCompact preset="overline" color="accent">
-            {dateLabels.filter(Boolean).join(' · ')}
+            {joinDetails(dateLabels)}
           </AppText>
           <AppText role="heading" preset="title">
             {weekday.name}

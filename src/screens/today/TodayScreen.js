@@ -1,6 +1,10 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DailyRune } from './DailyRune.js';
+import { DailyStanza } from './DailyStanza.js';
+import { TodayHeader } from './TodayHeader.js';
+import { ToolTiles } from './ToolTiles.js';
 import { LevelCard } from '../../components/LevelCard.js';
 import { OccurrenceCard } from '../../components/OccurrenceCard.js';
 import { LANDSCAPE_COLORS } from '../../constants/artwork.js';
@@ -10,10 +14,6 @@ import { useCalendarDay } from '../../utils/hooks/useCalendarDay.js';
 import { useLocalDate } from '../../utils/hooks/useLocalDate.js';
 import { useSetting } from '../../utils/hooks/useSetting.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { DailyRune } from './DailyRune.js';
-import { DailyStanza } from './DailyStanza.js';
-import { TodayHeader } from './TodayHeader.js';
-import { ToolTiles } from './ToolTiles.js';
 
 const SCENE_HEIGHT_RATIO = 0.42;
 // The header needs this much scene to stay clear of the stone.

@@ -1,7 +1,7 @@
 // The scene is 1200 wide and 400 high, with the stone at x = 0. A phone shows only the middle.
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { hashText } from '../../utils/calendar/hashText.js';
-import { buildStrokePath, placeStrokes } from '../../utils/runes/strokePaths.js';
+import { buildStrokePath, transformStrokes } from '../../utils/runes/strokePaths.js';
+import { hashText } from '../../utils/text/hashText.js';
 
 export const SCENE_VIEW_BOX = '-600 0 1200 400';
 export const SCENE_HEIGHT = 400;
@@ -88,10 +88,10 @@ function locateOnBand(distance) {
 
 export const INSCRIPTION_PATH = buildStrokePath(
   ELDER_FUTHARK.flatMap((rune, index) =>
-    placeStrokes(rune.strokes, { ...locateOnBand((index - 11.5) * 19.6), height: 12 }),
+    transformStrokes(rune.strokes, { ...locateOnBand((index - 11.5) * 19.6), height: 12 }),
   ),
 );
 
 export function buildCarvedRunePath(rune) {
-  return buildStrokePath(placeStrokes(rune.strokes, { x: 0, y: 288, height: 108 }));
+  return buildStrokePath(transformStrokes(rune.strokes, { x: 0, y: 288, height: 108 }));
 }

@@ -1,4 +1,18 @@
+import {
+  BOOLEAN_TYPE,
+  defineEnumType,
+  INSTANT_TYPE,
+  defineIntegerType,
+  defineListType,
+  defineLocalDateType,
+  defineNullableType,
+  NUMBER_TYPE,
+  defineObjectType,
+  defineTextType,
+  TIME_TYPE,
+} from './fieldTypes.js';
 import { MAX_LAYER_COUNT, MIN_LAYER_COUNT } from '../../constants/bindRune.js';
+import { MAX_EVENT_NOTE_LENGTH, MAX_EVENT_TITLE_LENGTH } from '../../constants/calendar.js';
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import {
   MAX_NOTE_BODY_LENGTH,
@@ -12,33 +26,21 @@ import { TARGET_ROUTES } from '../../constants/routes.js';
 import { XP_RULES } from '../../constants/xp.js';
 import { isWithinCalendar } from '../calendar/gregorianDates.js';
 import { buildNoteSearchText } from '../journal/noteSearchText.js';
-import {
-  BOOLEAN_TYPE,
-  enumType,
-  INSTANT_TYPE,
-  integerType,
-  listType,
-  localDateType,
-  nullableType,
-  NUMBER_TYPE,
-  objectType,
-  textType,
-  TIME_TYPE,
-} from './fieldTypes.js';
+import { countCodePoints } from '../text/countCodePoints.js';
 
 // Far above any one award, and low enough that a sum of awards stays an exact integer.
 const MAX_AWARD_POINTS = 10_000;
 
-const REQUIRED_TEXT = textType({ minLength: 1 });
-const RUNE_ID = enumType(ELDER_FUTHARK.map((rune) => rune.id));
+const REQUIRED_TEXT = defineTextType({ minLength: 1 });
+const RUNE_ID = defineEnumType(ELDER_FUTHARK.map((rune) => rune.id));
 const TARGET_FIELDS = {
-  targetType: enumType(Object.keys(TARGET_ROUTES)),
+  targetType: defineEnumType(Object.keys(TARGET_ROUTES)),
   targetId: REQUIRED_TEXT,
   label: REQUIRED_TEXT,
 };
 const REMINDER_FIELDS = {
   isReminderOn: BOOLEAN_TYPE,
-  reminderOffsetDays: integerType(0, MAX_REMINDER_OFFSET_DAYS),
+  reminderOffsetDays: defineIntegerType(0, MAX_REMINDER_OFFSET_DAYS),
 };
 const TIMESTAMP_FIELDS = { createdAt: INSTANT_TYPE, updatedAt: INSTANT_TYPE };
 
@@ -54,14 +56,14 @@ export const BACKUP_SECTIONS = {
     keyFields: ['id'],
     fields: {
       id: REQUIRED_TEXT,
-      title: textType({ maxLength: MAX_NOTE_TITLE_LENGTH }),
-      tags: listType(
-        textType({ minLength: 1, maxLength: MAX_TAG_LENGTH }),
+      title: defineTextType({ maxLength: MAX_NOTE_TITLE_LENGTH }),
+      tags: defineListType(
+        defineTextType({ minLength: 1, maxLength: MAX_TAG_LENGTH }),
         (tags) => tags.length <= MAX_TAGS_PER_NOTE && areDistinct(tags),
       ),
-      origin: nullableType(objectType(TARGET_FIELDS)),
+      origin: defineNullableType(defineObjectType(TARGET_FIELDS)),
       ...TIMESTAMP_FIELDS,
-      body: textType({ maxLength: MAX_NOTE_BODY_LENGTH }),
+      body: defineTextType({ maxLength: MAX_NOTE_BODY_LENGTH }),
     },
     getDerivedFields: (note) => ({ searchText: buildNoteSearchText(note) }),
   },
@@ -70,10 +72,14 @@ export const BACKUP_SECTIONS = {
     keyFields: ['id'],
     fields: {
       id: REQUIRED_TEXT,
-      title: REQUIRED_TEXT,
-      description: textType(),
-      startDate: localDateType(isWithinCalendar),
-      time: nullableType(TIME_TYPE),
+      title: defineTextType({
+        minLength: 1,
+        maxLength: MAX_EVENT_TITLE_LENGTH,
+        getLength: countCodePoints,
+      }),
+      description: defineTextType({ maxLength: MAX_EVENT_NOTE_LENGTH, getLength: countCodePoints }),
+      startDate: defineLocalDateType(isWithinCalendar),
+      time: defineNullableType(TIME_TYPE),
       repeatsYearly: BOOLEAN_TYPE,
       ...REMINDER_FIELDS,
       ...TIMESTAMP_FIELDS,
@@ -85,8 +91,8 @@ export const BACKUP_SECTIONS = {
     fields: {
       id: REQUIRED_TEXT,
       name: REQUIRED_TEXT,
-      layers: listType(
-        objectType({ runeId: RUNE_ID, isMirrored: BOOLEAN_TYPE, offset: NUMBER_TYPE }),
+      layers: defineListType(
+        defineObjectType({ runeId: RUNE_ID, isMirrored: BOOLEAN_TYPE, offset: NUMBER_TYPE }),
         (layers) =>
           layers.length >= MIN_LAYER_COUNT &&
           layers.length <= MAX_LAYER_COUNT &&
@@ -105,8 +111,8 @@ export const BACKUP_SECTIONS = {
     keyFields: ['id'],
     fields: {
       id: REQUIRED_TEXT,
-      runes: listType(
-        objectType({ runeId: RUNE_ID, isReversed: BOOLEAN_TYPE }),
+      runes: defineListType(
+        defineObjectType({ runeId: RUNE_ID, isReversed: BOOLEAN_TYPE }),
         (runes) => [1, 3].includes(runes.length) && areDistinct(runes.map((rune) => rune.runeId)),
       ),
       createdAt: INSTANT_TYPE,
@@ -117,9 +123,9 @@ export const BACKUP_SECTIONS = {
     keyFields: ['id'],
     fields: {
       id: REQUIRED_TEXT,
-      topic: enumType(Object.keys(QUIZ_TOPIC_LABELS)),
-      questionIds: listType(REQUIRED_TEXT),
-      correctCount: integerType(0, QUIZ_QUESTION_COUNT),
+      topic: defineEnumType(Object.keys(QUIZ_TOPIC_LABELS)),
+      questionIds: defineListType(REQUIRED_TEXT),
+      correctCount: defineIntegerType(0, QUIZ_QUESTION_COUNT),
       createdAt: INSTANT_TYPE,
     },
   },
@@ -127,10 +133,10 @@ export const BACKUP_SECTIONS = {
     table: 'xp_event',
     keyFields: ['reason', 'refKey'],
     fields: {
-      reason: enumType(Object.keys(XP_RULES)),
+      reason: defineEnumType(Object.keys(XP_RULES)),
       refKey: REQUIRED_TEXT,
-      points: integerType(0, MAX_AWARD_POINTS),
-      localDate: localDateType(),
+      points: defineIntegerType(0, MAX_AWARD_POINTS),
+      localDate: defineLocalDateType(),
       createdAt: INSTANT_TYPE,
     },
   },

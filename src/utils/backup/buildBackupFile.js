@@ -1,14 +1,18 @@
-import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES } from '../../constants/backup.js';
-import { getLocalDate } from '../calendar/localDate.js';
-import { readRecordBatches } from '../database/backupRepository.js';
 import { BackupError } from './BackupError.js';
 import { BACKUP_SECTIONS } from './backupSections.js';
 import { findInvalidField } from './fieldTypes.js';
 import { selectPortableSettings } from './portableSettings.js';
+import {
+  BACKUP_ENCODING_CHECK,
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTES,
+} from '../../constants/backup.js';
+import { getLocalDate } from '../calendar/localDate.js';
+import { readRecordBatches } from '../database/backupRepository.js';
 
 function serializeRecord(record) {
-  // parseBackup reads a literal U+FFFD as a wrong encoding.
-  return `\n    ${JSON.stringify(record).replace(/\ufffd/g, '\\ufffd')}`;
+  return `\n    ${JSON.stringify(record)}`;
 }
 
 /**
@@ -37,6 +41,7 @@ export async function buildBackupFile({
   appendChunk(`{
   "format": "${BACKUP_FORMAT}",
   "version": ${BACKUP_VERSION},
+  "encodingCheck": "${BACKUP_ENCODING_CHECK}",
   "exportedAt": "${currentTime.toISOString()}",
   "settings": ${JSON.stringify(selectPortableSettings(settings))}`);
 

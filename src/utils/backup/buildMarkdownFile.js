@@ -1,7 +1,7 @@
+import { BACKUP_SECTIONS } from './backupSections.js';
 import { getLocalDate } from '../calendar/localDate.js';
 import { readRecordBatches } from '../database/backupRepository.js';
 import { formatNoteDate, getNoteDay, getNoteTitle } from '../journal/describeNote.js';
-import { BACKUP_SECTIONS } from './backupSections.js';
 
 function formatNote(note) {
   const { moonPhase, rune } = getNoteDay(note);

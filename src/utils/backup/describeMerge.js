@@ -1,10 +1,10 @@
 import { BACKUP_SECTION_NOUNS } from '../../constants/backup.js';
-import { formatCount } from '../journal/formatCount.js';
+import { formatCount } from '../text/formatCount.js';
 
 const GROUPS = [
   { countName: 'addedCount', label: 'To add' },
   { countName: 'updatedCount', label: 'To update' },
-  { countName: 'keptCount', label: 'Already here' },
+  { countName: 'unchangedCount', label: 'Already here' },
 ];
 
 /** Turns the result of previewMerge into { facts, hasChanges }. Each fact's value has a line per section. */

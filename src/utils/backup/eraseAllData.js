@@ -17,20 +17,20 @@ export async function eraseAllData(runtime) {
     return prepareUserConnection(await services.databases.openUserConnection());
   });
 
-  const steps = [
-    () => vacuumDatabase(userDatabase),
-    () => services.notifications.cancelAll(),
-    () => services.notifications.dismissAll(),
-    () => services.files.deleteTemporaryFiles(),
+  const steps = {
+    vacuumDatabase: () => vacuumDatabase(userDatabase),
+    cancelReminders: () => services.notifications.cancelAll(),
+    dismissReminders: () => services.notifications.dismissAll(),
+    deleteTemporaryFiles: () => services.files.deleteTemporaryFiles(),
     // Last, because it returns the app to its introduction.
-    () => settingsStore.getState().resetSettings(),
-  ];
+    resetSettings: () => settingsStore.getState().resetSettings(),
+  };
   let isComplete = true;
-  for (const runStep of steps) {
+  for (const [stepName, runStep] of Object.entries(steps)) {
     try {
       await runStep();
     } catch (error) {
-      console.warn('a step of eraseAllData failed', error);
+      console.warn(`eraseAllData step ${stepName} failed`, error);
       isComplete = false;
     }
   }

@@ -1,10 +1,10 @@
-import { BACKUP_FORMAT, BACKUP_VERSION } from '../../constants/backup.js';
 import { BackupError } from './BackupError.js';
 import { BACKUP_SECTIONS, getRecordKey } from './backupSections.js';
 import { findInvalidField, INSTANT_TYPE, isPlainObject } from './fieldTypes.js';
 import { selectPortableSettings } from './portableSettings.js';
+import { BACKUP_ENCODING_CHECK, BACKUP_FORMAT, BACKUP_VERSION } from '../../constants/backup.js';
 
-// An export writes both as escapes, so a literal one means that the bytes were not UTF-8.
+// What UTF-16 and single-byte encodings turn into when they are read as UTF-8.
 const DECODING_FAILURE_PATTERN = /[\0\ufffd]/;
 
 const HEADER_VALIDATORS = {
@@ -19,15 +19,15 @@ function parseJson(fileText) {
   if (text === '') {
     throw new BackupError('empty');
   }
-  // A cut through the middle of a character is a truncation, so the last one is not tested.
-  if (DECODING_FAILURE_PATTERN.test(text.replace(/\ufffd{1,3}$/, ''))) {
-    throw new BackupError('wrongEncoding');
-  }
   try {
     return JSON.parse(text);
   } catch {
+    // A cut through the middle of a character is a truncation, so the last one is not tested.
+    if (DECODING_FAILURE_PATTERN.test(text.replace(/\ufffd{1,3}$/, ''))) {
+      throw new BackupError('wrongEncoding');
+    }
     const isBackup = text.startsWith('{') && text.includes(`"${BACKUP_FORMAT}"`);
-    throw new BackupError(isBackup ? 'truncated' : 'foreign');
+    throw new BackupError(isBackup ? 'truncated' : 'unknownFormat');
   }
 }
 
@@ -52,13 +52,16 @@ function validateSection(sectionName, records) {
 export function parseBackup(fileText) {
   const backup = parseJson(fileText);
   if (backup?.format !== BACKUP_FORMAT) {
-    throw new BackupError('foreign');
+    throw new BackupError('unknownFormat');
   }
   if (backup.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion', {
       version: backup.version,
       supportedVersion: BACKUP_VERSION,
     });
+  }
+  if ('encodingCheck' in backup && backup.encodingCheck !== BACKUP_ENCODING_CHECK) {
+    throw new BackupError('wrongEncoding');
   }
   for (const [sectionName, isValid] of Object.entries(HEADER_VALIDATORS)) {
     if (!isValid(backup[sectionName])) {

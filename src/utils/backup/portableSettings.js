@@ -1,7 +1,7 @@
 import { DEVICE_SETTING_NAMES } from '../../constants/backup.js';
 import { parseSettings } from '../stores/parseSettings.js';
 
-/** The valid settings that travel in a backup. */
+/** The valid settings that are included in a backup. */
 export function selectPortableSettings(settings) {
   return Object.fromEntries(
     Object.entries(parseSettings(settings)).filter(

@@ -1,6 +1,7 @@
 // Solstices, equinoxes, and new and full moons, by the series in chapters 27 and 49 of Meeus.
 // A "time" is milliseconds since 1970 in UTC. Lunation 0 is the new moon of 6 January 2000, and
 // lunation 0.5 the full moon after it.
+import { MS_PER_DAY } from './localDate.js';
 import {
   DELTA_T,
   LUNAR_PHASE_TERMS,
@@ -8,7 +9,6 @@ import {
   PLANETARY_TERMS,
   SEASON_TERMS,
 } from '../../constants/astroTerms.js';
-import { MS_PER_DAY } from './localDate.js';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;
@@ -17,8 +17,8 @@ const LUNATION_ZERO_JULIAN_DAY = 2451550.09766;
 const SYNODIC_MONTH_DAYS = 29.530588861;
 const LUNATIONS_PER_CENTURY = 1236.85;
 
-const sine = (degrees) => Math.sin(degrees * RADIANS_PER_DEGREE);
-const cosine = (degrees) => Math.cos(degrees * RADIANS_PER_DEGREE);
+const computeSine = (degrees) => Math.sin(degrees * RADIANS_PER_DEGREE);
+const computeCosine = (degrees) => Math.cos(degrees * RADIANS_PER_DEGREE);
 
 function sumTerms(terms, evaluateTerm) {
   return terms.reduce((sum, term) => sum + evaluateTerm(term), 0);
@@ -41,10 +41,11 @@ function computeSeasonTime(polynomial, year) {
   const meanDay = polynomial.reduceRight((sum, coefficient) => sum * millennia + coefficient, 0);
   const centuries = (meanDay - J2000_JULIAN_DAY) / 36525;
   const solarAnomaly = 35999.373 * centuries - 2.47;
-  const solarSpeed = 1 + 0.0334 * cosine(solarAnomaly) + 0.0007 * cosine(2 * solarAnomaly);
+  const solarSpeed =
+    1 + 0.0334 * computeCosine(solarAnomaly) + 0.0007 * computeCosine(2 * solarAnomaly);
   const correction = sumTerms(
     SEASON_TERMS,
-    ([amplitude, phase, rate]) => amplitude * cosine(phase + rate * centuries),
+    ([amplitude, phase, rate]) => amplitude * computeCosine(phase + rate * centuries),
   );
   return convertEphemerisDayToTime(meanDay + (0.00001 * correction) / solarSpeed);
 }
@@ -81,7 +82,7 @@ export function computePhaseTime(lunation) {
     ([newAmplitude, fullAmplitude, solar, lunar, latitude, node]) =>
       (isNewMoon ? newAmplitude : fullAmplitude) *
       eccentricity ** Math.abs(solar) *
-      sine(
+      computeSine(
         solar * solarAnomaly +
           lunar * lunarAnomaly +
           latitude * latitudeArgument +
@@ -90,7 +91,7 @@ export function computePhaseTime(lunation) {
   );
   const planetaryDays = sumTerms(
     PLANETARY_TERMS,
-    ([amplitude, phase, rate]) => amplitude * sine(phase + rate * lunation),
+    ([amplitude, phase, rate]) => amplitude * computeSine(phase + rate * lunation),
   );
   return convertEphemerisDayToTime(getMeanPhaseDay(lunation) + periodicDays + planetaryDays);
 }

@@ -1,4 +1,3 @@
-import { LOOKAHEAD_DAYS } from '../../constants/calendar.js';
 import { getYear } from './gregorianDates.js';
 import { addDays } from './localDate.js';
 import { listOccurrences } from './occurrences.js';
@@ -7,6 +6,7 @@ import {
   getTraditionalDate,
   listTraditionalMonths,
 } from './traditionalMonths.js';
+import { LOOKAHEAD_DAYS } from '../../constants/calendar.js';
 
 export function getLookaheadRange(localDate) {
   return { firstDate: localDate, lastDate: addDays(localDate, LOOKAHEAD_DAYS) };

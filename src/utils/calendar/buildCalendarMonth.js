@@ -1,5 +1,5 @@
-import { countDaysBetween, getLastDateOfMonth, getYear } from './gregorianDates.js';
 import { getMoonPhase } from './getMoonPhase.js';
+import { countDaysBetween, getLastDateOfMonth, getYear } from './gregorianDates.js';
 import { addDays } from './localDate.js';
 import { listOccurrences } from './occurrences.js';
 import {

@@ -1,6 +1,6 @@
 /**
  * Makes the system's pending notifications match a plan, one run at a time. loadInputs() resolves to a
- * JSON value, and buildPlan(inputs) to the reminders for it. Returns reschedule({ isForced }), which
+ * JSON value, and buildPlan(inputs) to the reminders for it. Returns rescheduleReminders({ isForced }), which
  * never rejects. Unless isForced, a run stops early if the inputs are those last applied in full.
  */
 export function createReminderScheduler({ notifications, loadInputs, buildPlan }) {
@@ -29,13 +29,13 @@ export function createReminderScheduler({ notifications, loadInputs, buildPlan }
     }
     appliedInputsJson = null;
     const reminders = await buildPlan(inputs);
-    await notifications.cancelAll();
+    await notifications.cancelUpcoming();
     if (await scheduleReminders(reminders)) {
       appliedInputsJson = inputsJson;
     }
   }
 
-  return function reschedule({ isForced = false } = {}) {
+  return function rescheduleReminders({ isForced = false } = {}) {
     // A run that has not started will read the latest inputs, so further requests can share it.
     if (queuedRequest) {
       queuedRequest.isForced ||= isForced;
@@ -48,7 +48,12 @@ export function createReminderScheduler({ notifications, loadInputs, buildPlan }
         queuedRequest = null;
         return applyPlan(request);
       })
-      .catch((error) => console.warn('reschedule failed; the next call retries it', error));
+      .catch((error) =>
+        console.warn(
+          `applyPlan failed with isForced ${request.isForced}; the next call retries it`,
+          error,
+        ),
+      );
     return lastRun;
   };
 }

@@ -1,14 +1,14 @@
 // An observance's rule is "<type>:<argument>"; docs/calendars.md lists the types.
-import { SEASON_KINDS, WEEKDAY_NAMES } from '../../constants/calendar.js';
-import { ICELANDIC_MONTHS } from '../../constants/traditionalMonths.js';
 import { findWeekdayOnOrAfter, getLastDateOfMonth } from './gregorianDates.js';
 import { getIcelandicMonthStart } from './icelandicMonths.js';
-import { addDays, formatLocalDate, getLocalDate } from './localDate.js';
+import { addDays, formatLocalDate, getLocalDate, getWeekdayIndex } from './localDate.js';
 import { findNextAstroDate, findSeason, listLunarYearNewMoons } from './lunarMonths.js';
+import { SEASON_KINDS, WEEKDAY_NAMES } from '../../constants/calendar.js';
+import { ICELANDIC_MONTHS } from '../../constants/traditionalMonths.js';
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
-const capitalize = (word) => word[0].toUpperCase() + word.slice(1);
+const capitalizeWord = (word) => word[0].toUpperCase() + word.slice(1);
 
 function getAstroStart({ time, isApproximate }) {
   return { startDate: getLocalDate(time), isApproximate };
@@ -26,7 +26,8 @@ function defineSeasonRule(seasonName) {
   return {
     getStart: ([month], year, { astroDates }) =>
       getAstroStart(findSeason(astroDates, SEASON_KINDS[month], year)),
-    describe: ([month]) => `The day of the ${capitalize(month)} ${seasonName}, in your time zone`,
+    describe: ([month]) =>
+      `The day of the ${capitalizeWord(month)} ${seasonName}, in your time zone`,
   };
 }
 
@@ -34,6 +35,17 @@ const RULE_TYPES = {
   fixed: {
     getStart: ([monthAndDay], year) => ({ startDate: `${year}-${monthAndDay}` }),
     describe: ([monthAndDay]) => `${formatLocalDate(`2000-${monthAndDay}`, 'D MMMM')} every year`,
+  },
+  working_day: {
+    getStart([monthAndDay], year) {
+      const date = `${year}-${monthAndDay}`;
+      const isWeekend = ['Saturday', 'Sunday'].includes(WEEKDAY_NAMES[getWeekdayIndex(date)]);
+      return {
+        startDate: isWeekend ? findWeekdayOnOrAfter(date, WEEKDAY_NAMES.indexOf('Monday')) : date,
+      };
+    },
+    describe: ([monthAndDay]) =>
+      `${formatLocalDate(`2000-${monthAndDay}`, 'D MMMM')}, or the next Monday if that is a weekend`,
   },
   solstice: defineSeasonRule('solstice'),
   equinox: defineSeasonRule('equinox'),
@@ -67,11 +79,14 @@ const RULE_TYPES = {
     getStart([month, weekday], year) {
       const lastWeekStart = addDays(getLastDateOfMonth(`${year}-${month}`), -6);
       return {
-        startDate: findWeekdayOnOrAfter(lastWeekStart, WEEKDAY_NAMES.indexOf(capitalize(weekday))),
+        startDate: findWeekdayOnOrAfter(
+          lastWeekStart,
+          WEEKDAY_NAMES.indexOf(capitalizeWord(weekday)),
+        ),
       };
     },
     describe: ([month, weekday]) =>
-      `The last ${capitalize(weekday)} of ${formatLocalDate(`2000-${month}-01`, 'MMMM')}`,
+      `The last ${capitalizeWord(weekday)} of ${formatLocalDate(`2000-${month}-01`, 'MMMM')}`,
   },
 };
 

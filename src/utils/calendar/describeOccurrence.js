@@ -1,7 +1,7 @@
-import { TRADITION_LABELS } from '../../constants/lore.js';
 import { countDaysBetween, getMonth, getYear } from './gregorianDates.js';
 import { formatLocalDate } from './localDate.js';
 import { isUserEvent } from './occurrences.js';
+import { TRADITION_LABELS } from '../../constants/lore.js';
 
 export function getTraditionLabel(event) {
   return isUserEvent(event) ? 'Your event' : TRADITION_LABELS[event.tradition];
@@ -40,11 +40,6 @@ export function formatDateRange({ startDate, endDate }, { monthTemplate = 'MMMM'
   }
   const isSameYear = getYear(startDate) === getYear(endDate);
   return `${formatLocalDate(startDate, isSameYear ? `D ${monthTemplate}` : fullTemplate)} – ${endText}`;
-}
-
-/** Joins the details that are present. */
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function formatTraditionalDate({ monthName, dayOfMonth }) {

@@ -1,6 +1,6 @@
-import { FALLBACK_SEASON_DATES } from '../../constants/calendar.js';
 import { getMeanPhaseTime, listMoonDates } from './astro.js';
 import { getLocalTime } from './getLocalTime.js';
+import { FALLBACK_SEASON_DATES } from '../../constants/calendar.js';
 
 /** The fallback for computeAstroDates: fixed local days for the seasons, and mean lunations. */
 export function estimateAstroDates(year) {

@@ -1,7 +1,7 @@
-import { MOON_PHASE_NAMES } from '../../constants/calendar.js';
 import { computePhaseTime, getMeanLunation, getPhaseKind } from './astro.js';
 import { getLocalTime } from './getLocalTime.js';
 import { getLocalDate } from './localDate.js';
+import { MOON_PHASE_NAMES } from '../../constants/calendar.js';
 
 // Half a day, as a fraction of a lunation.
 const QUARTER_TOLERANCE = 0.017;

@@ -1,6 +1,6 @@
 // A month is a "YYYY-MM" string.
-import { FIRST_CALENDAR_YEAR, LAST_CALENDAR_YEAR } from '../../constants/calendar.js';
 import { addDays, getDayNumber, getWeekdayIndex } from './localDate.js';
+import { FIRST_CALENDAR_YEAR, LAST_CALENDAR_YEAR } from '../../constants/calendar.js';
 
 export function getYear(localDate) {
   return Number(localDate.slice(0, 4));
@@ -46,4 +46,8 @@ export function getAnniversary(localDate, year) {
 
 export function isWithinCalendar(dateOrMonth) {
   return getYear(dateOrMonth) >= FIRST_CALENDAR_YEAR && getYear(dateOrMonth) <= LAST_CALENDAR_YEAR;
+}
+
+export function getFirstDateOfMonth(month) {
+  return `${month}-01`;
 }

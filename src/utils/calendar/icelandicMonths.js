@@ -1,6 +1,6 @@
-import { ICELANDIC_MONTHS } from '../../constants/traditionalMonths.js';
 import { findWeekdayOnOrAfter } from './gregorianDates.js';
 import { addDays } from './localDate.js';
+import { ICELANDIC_MONTHS } from '../../constants/traditionalMonths.js';
 
 const THURSDAY = 4;
 

@@ -32,5 +32,16 @@ export function formatLocalDate(localDate, template) {
 }
 
 export function getMsUntilNextDay(instant) {
-  return dayjs(instant).endOf('day').diff(instant) + 1;
+  // The end of the day is ambiguous where daylight saving ends at midnight, but the next start is not.
+  const nextDay = new Date(instant.getFullYear(), instant.getMonth(), instant.getDate() + 1);
+  return nextDay - instant;
+}
+
+/** Date accepts 30 February and moves it to March, so the value must also survive a round trip. */
+export function isValidLocalDate(value) {
+  return (
+    typeof value === 'string' &&
+    /^[12]\d{3}-\d\d-\d\d$/.test(value) &&
+    Boolean(new Date(value).toJSON()?.startsWith(value))
+  );
 }

@@ -1,10 +1,10 @@
 // astroDates is [{ kind, time, isApproximate }] in time order, as loadAstroDates returns it.
+import { getDateOfDayNumber, MS_PER_DAY } from './localDate.js';
 import {
   ANGLO_SAXON_LEAP_MONTH,
   ANGLO_SAXON_MONTHS,
   COLIGNY_MONTHS,
 } from '../../constants/traditionalMonths.js';
-import { getDateOfDayNumber, MS_PER_DAY } from './localDate.js';
 
 const FIRST_CRESCENT_DELAY_MS = 1.5 * MS_PER_DAY;
 

@@ -1,6 +1,6 @@
-import { LOOKAHEAD_DAYS } from '../../constants/calendar.js';
 import { addDays } from './localDate.js';
 import { expandEvents } from './occurrences.js';
+import { LOOKAHEAD_DAYS } from '../../constants/calendar.js';
 
 const OCCURRENCE_COUNT = 4;
 
@@ -10,7 +10,8 @@ export function getNextOccurrencesRange(firstDate) {
 
 /** The first few occurrences that end on or after fromDate. A user event that does not repeat has its one, even if past. */
 export function listNextOccurrences(event, fromDate, context) {
-  const startsAtOwnDate = event.startDate && (!event.repeatsYearly || event.startDate > fromDate);
-  const range = getNextOccurrencesRange(startsAtOwnDate ? event.startDate : fromDate);
+  const shouldUseStartDate =
+    event.startDate && (!event.repeatsYearly || event.startDate > fromDate);
+  const range = getNextOccurrencesRange(shouldUseStartDate ? event.startDate : fromDate);
   return expandEvents([event], range, context).slice(0, OCCURRENCE_COUNT);
 }

@@ -1,10 +1,10 @@
 // An event is an observance or a user event. An occurrence is one date of it:
 // { event, startDate, endDate, isApproximate, relatedEvents }. A range is { firstDate, lastDate }.
-import { CALENDAR_TRADITIONS } from '../../constants/settings.js';
-import { USER_TRADITION } from '../../constants/calendar.js';
 import { getObservanceStart } from './dateRules.js';
 import { getAnniversary, getYear, listYears } from './gregorianDates.js';
 import { addDays } from './localDate.js';
+import { USER_TRADITION } from '../../constants/calendar.js';
+import { CALENDAR_TRADITIONS } from '../../constants/settings.js';
 
 export function isUserEvent(event) {
   return event.tradition === USER_TRADITION;
@@ -68,7 +68,7 @@ function sortOccurrences(occurrences, calendarSystem) {
 }
 
 /** Versions of one feast that start on the same day become the relatedEvents of the first. */
-function mergeSharedFeasts(occurrences) {
+export function mergeSharedFeasts(occurrences) {
   const occurrencesByKey = new Map();
   for (const occurrence of occurrences) {
     const { event, startDate } = occurrence;

@@ -1,16 +1,17 @@
 import dayjs from 'dayjs';
 
+import { describeDayOffset } from './describeOccurrence.js';
+import { getLocalTime } from './getLocalTime.js';
+import { addDays, getLocalDate } from './localDate.js';
+import { expandEvents, getOccurrenceKey, isEventShown, mergeSharedFeasts } from './occurrences.js';
 import {
   MAX_REMINDER_OFFSET_DAYS,
   MAX_SCHEDULED_REMINDERS,
-  REFILL_PROMPT,
-  REFILL_PROMPT_DELAY_MS,
+  RESCHEDULE_PROMPT,
+  RESCHEDULE_PROMPT_DELAY_MS,
   REMINDER_HORIZON_MONTHS,
 } from '../../constants/reminders.js';
-import { describeDayOffset, joinDetails } from './describeOccurrence.js';
-import { getLocalTime } from './getLocalTime.js';
-import { addDays, getLocalDate } from './localDate.js';
-import { expandEvents, getOccurrenceKey, isEventShown } from './occurrences.js';
+import { joinDetails } from '../text/joinDetails.js';
 
 export function formatHour(hour) {
   return `${String(hour).padStart(2, '0')}:00`;
@@ -59,28 +60,19 @@ export function planReminders({ events, astroDates, settings }, currentTime) {
   const remindedEvents = events.filter(
     (event) => event.isReminderOn && isEventShown(event, enabledTraditions),
   );
-  const triggers = expandEvents(remindedEvents, getReminderRange(currentTime), {
+  const occurrences = expandEvents(remindedEvents, getReminderRange(currentTime), {
     astroDates,
     hemisphere,
-  })
+  });
+  const triggers = mergeSharedFeasts(occurrences)
     .map((occurrence) => ({ occurrence, triggerTime: getTriggerTime(occurrence, notifyHour) }))
     .filter(({ triggerTime }) => triggerTime > currentTime && triggerTime <= horizonTime)
     .sort((first, second) => first.triggerTime - second.triggerTime);
 
   const reminders = triggers.slice(0, MAX_SCHEDULED_REMINDERS).map(buildReminder);
   if (triggers.length > reminders.length) {
-    const triggerTime = reminders[reminders.length - 1].triggerTime + REFILL_PROMPT_DELAY_MS;
-    reminders.push({ ...REFILL_PROMPT, triggerTime, data: {} });
+    const triggerTime = reminders[reminders.length - 1].triggerTime + RESCHEDULE_PROMPT_DELAY_MS;
+    reminders.push({ ...RESCHEDULE_PROMPT, triggerTime, data: {} });
   }
   return reminders;
-}
-
-/** Says when the first reminder still to come among occurrences is due. */
-export function describeNextReminder(occurrences, notifyHour, currentTime) {
-  const triggerTime = occurrences
-    .map((occurrence) => getTriggerTime(occurrence, notifyHour))
-    .find((time) => time > currentTime);
-  return triggerTime === undefined
-    ? 'That time has passed, so no reminder will be sent.'
-    : `Next: ${dayjs(triggerTime).format('ddd D MMM YYYY [at] HH:mm')}`;
 }

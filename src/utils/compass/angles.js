@@ -8,7 +8,7 @@ export function normalizeAngle(angle) {
 }
 
 /** Sector 0 is centred on the top. */
-export function getSectorIndex(angle, sectorCount) {
+function getSectorIndex(angle, sectorCount) {
   'worklet';
   return Math.round((normalizeAngle(angle) * sectorCount) / 360) % sectorCount;
 }
@@ -28,10 +28,4 @@ export function formatHeading(heading) {
 /** Returns the equivalent of angle that is nearest to previousAngle, so that a turn takes the shorter way. */
 export function unwrapAngle(angle, previousAngle) {
   return previousAngle + normalizeAngle(angle - previousAngle + 180) - 180;
-}
-
-/** Returns [x, y] relative to the centre, with y pointing down. */
-export function getPolarPoint(angle, radius) {
-  const radians = (angle * Math.PI) / 180;
-  return [radius * Math.sin(radians), -radius * Math.cos(radians)];
 }

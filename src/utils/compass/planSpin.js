@@ -1,3 +1,4 @@
+import { normalizeAngle } from './angles.js';
 import {
   FULL_STRENGTH_SWIPE_SPEED,
   SECTOR_ANGLE,
@@ -5,7 +6,6 @@ import {
   SPIN_TURN_RANGE,
 } from '../../constants/compass.js';
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { normalizeAngle } from './angles.js';
 
 function interpolateRange([min, max], fraction) {
   return Math.round(min + (max - min) * fraction);

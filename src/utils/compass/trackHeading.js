@@ -1,10 +1,10 @@
+import { unwrapAngle } from './angles.js';
+import { computeHeading, getMagnitude } from './computeHeading.js';
 import {
   MAX_PITCH_DEGREES,
   PLAUSIBLE_FIELD_RANGE_MICROTESLA,
   STATUS_CHANGE_SAMPLE_COUNT,
 } from '../../constants/compass.js';
-import { unwrapAngle } from './angles.js';
-import { computeHeading, getMagnitude } from './computeHeading.js';
 
 function getSampleStatus({ magneticField, upVector }) {
   const [minStrength, maxStrength] = PLAUSIBLE_FIELD_RANGE_MICROTESLA;

@@ -58,7 +58,7 @@ async function writeRecords(transaction, { table, fields, getDerivedFields }, re
   }
 }
 
-/** Lists { sectionName, addedCount, updatedCount, keptCount } for what mergeBackup would do. */
+/** Lists { sectionName, addedCount, updatedCount, unchangedCount } for what mergeBackup would do. */
 export function previewMerge(userDatabase, backup) {
   return Promise.all(
     Object.entries(BACKUP_SECTIONS).map(async ([sectionName, section]) => {
@@ -68,7 +68,7 @@ export function previewMerge(userDatabase, backup) {
         sectionName,
         addedCount: addedRecords.length,
         updatedCount: updatedRecords.length,
-        keptCount: records.length - addedRecords.length - updatedRecords.length,
+        unchangedCount: records.length - addedRecords.length - updatedRecords.length,
       };
     }),
   );

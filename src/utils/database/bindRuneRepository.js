@@ -1,3 +1,5 @@
+import { buildUpdatedAtSql } from './buildUpdatedAtSql.js';
+
 function convertRow(row) {
   return { id: row.id, name: row.name, layers: JSON.parse(row.layers) };
 }
@@ -22,7 +24,7 @@ export function saveBindRune(userDatabase, { id, name, layers }, currentTime) {
   return userDatabase.write((transaction) =>
     transaction.runAsync(
       `INSERT INTO bind_rune (id, name, layers, created_at, updated_at) VALUES (?1, ?2, ?3, ?4, ?4)
-       ON CONFLICT (id) DO UPDATE SET name = ?2, layers = ?3, updated_at = ?4`,
+       ON CONFLICT (id) DO UPDATE SET name = ?2, layers = ?3, updated_at = ${buildUpdatedAtSql('?4')}`,
       [id, name, JSON.stringify(layers), currentTime.toISOString()],
     ),
   );

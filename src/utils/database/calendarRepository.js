@@ -1,14 +1,14 @@
-import { buildCalendarDay, getLookaheadRange } from '../calendar/buildCalendarDay.js';
-import { buildCalendarMonth, getMonthRange } from '../calendar/buildCalendarMonth.js';
-import { getNextOccurrencesRange, listNextOccurrences } from '../calendar/nextOccurrences.js';
-import { isUserEvent, listRequiredAstroYears } from '../calendar/occurrences.js';
 import { loadAstroDates } from './astroRepository.js';
 import {
   getObservanceDetails,
   listObservances,
-  updateObservancePreference,
+  updateObservancePreferences,
 } from './observanceRepository.js';
 import { getUserEvent, listUserEvents, updateUserEventReminder } from './userEventRepository.js';
+import { buildCalendarDay, getLookaheadRange } from '../calendar/buildCalendarDay.js';
+import { buildCalendarMonth, getMonthRange } from '../calendar/buildCalendarMonth.js';
+import { getNextOccurrencesRange, listNextOccurrences } from '../calendar/nextOccurrences.js';
+import { isUserEvent, listRequiredAstroYears } from '../calendar/occurrences.js';
 
 /** Resolves to { events, astroDates, settings }: all that the pure calendar functions need for range. */
 export async function loadCalendar(runtime, range, settings) {
@@ -74,8 +74,18 @@ export async function loadEvent(runtime, { eventId, date, today, hemisphere }) {
   return { event, occurrence, laterOccurrences, occurrencesFromToday };
 }
 
-/** changes holds isReminderOn, reminderOffsetDays or, for an observance, isMuted. */
-export function updateEventPreference(userDatabase, event, changes, currentTime) {
-  const updateRow = isUserEvent(event) ? updateUserEventReminder : updateObservancePreference;
-  return updateRow(userDatabase, event.id, changes, currentTime);
+/**
+ * changes holds isReminderOn, reminderOffsetDays or, for an observance, isMuted. The versions of a shared
+ * feast appear as one card, so they change together.
+ */
+export async function updateEventPreference(runtime, event, changes) {
+  const { userDatabase, services } = runtime;
+  const currentTime = services.clock.getCurrentTime();
+  if (isUserEvent(event)) {
+    return updateUserEventReminder(userDatabase, event.id, changes, currentTime);
+  }
+  const isVersion = ({ id, feastGroup }) =>
+    event.feastGroup ? feastGroup === event.feastGroup : id === event.id;
+  const observanceIds = (await listObservances(runtime)).filter(isVersion).map(({ id }) => id);
+  return updateObservancePreferences(userDatabase, observanceIds, changes, currentTime);
 }

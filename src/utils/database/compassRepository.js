@@ -37,3 +37,8 @@ export function deleteSpin(userDatabase, spinId) {
     transaction.runAsync('DELETE FROM compass_spin WHERE id = ?', [spinId]),
   );
 }
+
+export async function loadSavedSpin({ userDatabase, contentDatabase }, spinId) {
+  const spin = await getSpin(userDatabase, spinId);
+  return spin && { spin, runes: await listRuneReadings(contentDatabase) };
+}

@@ -1,8 +1,8 @@
-import { EMBLEMS } from '../../constants/emblems.js';
 import { getEntry } from './entryRepository.js';
 import { listFavourites } from './favouriteRepository.js';
 import { getRune } from './runeRepository.js';
 import { getChapterSummary, getPassage } from './textRepository.js';
+import { EMBLEMS } from '../../constants/emblems.js';
 
 // Each resolves to { emblem or glyph, color?, excerpt?, label? }, or to null if the target no longer exists.
 const TARGET_LOADERS = {

@@ -1,9 +1,8 @@
-import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { buildNoteDraft } from '../journal/noteDraft.js';
-import { getDailyRuneIndex } from '../runes/getDailyRuneIndex.js';
 import { getNote, listNotes, listTags } from './noteRepository.js';
 import { getRune } from './runeRepository.js';
 import { getDailyPassage } from './textRepository.js';
+import { buildNoteDraft } from '../journal/noteDraft.js';
+import { getDailyRune } from '../runes/getDailyRune.js';
 
 /** Returns { notes, hasMoreNotes, query } for the first `limit` notes that match the filter. */
 export async function loadNotePage(userDatabase, { query, tag, limit }) {
@@ -26,7 +25,7 @@ export async function loadEditableNote({ userDatabase, services }, { noteId, ori
 /** Returns the origins of a note on the day's rune and on the day's stanza. */
 export async function loadDailyOrigins(contentDatabase, localDate) {
   const [rune, passage] = await Promise.all([
-    getRune(contentDatabase, ELDER_FUTHARK[getDailyRuneIndex(localDate)].id),
+    getRune(contentDatabase, getDailyRune(localDate).id),
     getDailyPassage(contentDatabase, localDate),
   ]);
   return {

@@ -12,6 +12,9 @@ export class NewerSchemaError extends Error {
 /** Applies each pending migration in its own transaction. A newer schema is refused before any write. */
 export async function migrateUserDatabase(connection, migrations = MIGRATIONS) {
   const { user_version: storedVersion } = await connection.getFirstAsync('PRAGMA user_version');
+  if (storedVersion < 0) {
+    throw new Error(`user.db is malformed: user_version is ${storedVersion}`);
+  }
   if (storedVersion > migrations.length) {
     throw new NewerSchemaError(storedVersion, migrations.length);
   }

@@ -1,10 +1,14 @@
+import { buildUpdatedAtSql } from './buildUpdatedAtSql.js';
 import { EMBLEMS } from '../../constants/emblems.js';
 import { NOTE_PREVIEW_LENGTH } from '../../constants/journal.js';
 import { MAX_RESULTS_PER_GROUP } from '../../constants/search.js';
 import { formatNoteDate, getNoteTitle } from '../journal/describeNote.js';
 import { buildNoteSearchText, buildSearchTerms } from '../journal/noteSearchText.js';
 
-const SUMMARY_COLUMNS = 'id, title, tags, origin, created_at AS createdAt';
+// quick_check does not detect a corrupt JSON value, and one such row must not make every note unreadable.
+const TAGS_SQL = `iif(json_valid(tags), tags, '[]')`;
+const SUMMARY_COLUMNS = `id, title, ${TAGS_SQL} AS tags, iif(json_valid(origin), origin, NULL) AS origin,
+  created_at AS createdAt`;
 
 function convertRow(row) {
   return { ...row, tags: JSON.parse(row.tags), origin: JSON.parse(row.origin) };
@@ -23,7 +27,7 @@ export async function listNotes(userDatabase, { query = '', tag = null, limit })
   const rows = await userDatabase.getAllAsync(
     `SELECT ${SUMMARY_COLUMNS}, ${isSearching ? 'body' : `substr(body, 1, ${NOTE_PREVIEW_LENGTH}) AS body`}
      FROM note
-     WHERE (? IS NULL OR ? IN (SELECT value FROM json_each(tags)))
+     WHERE (? IS NULL OR ? IN (SELECT value FROM json_each(${TAGS_SQL})))
        ${terms.map(() => 'AND instr(search_text, ?)').join(' ')}
      ORDER BY created_at DESC, id DESC LIMIT ?`,
     [tag, tag, ...terms, limit],
@@ -56,7 +60,7 @@ export async function hasNotes(userDatabase) {
 export async function listTags(userDatabase) {
   const rows = await userDatabase.getAllAsync(
     `SELECT value AS tag
-     FROM (SELECT tags, count(*) AS note_count FROM note GROUP BY tags), json_each(tags)
+     FROM (SELECT tags, count(*) AS note_count FROM note GROUP BY tags), json_each(${TAGS_SQL})
      GROUP BY value ORDER BY sum(note_count) DESC, value`,
   );
   return rows.map((row) => row.tag);
@@ -95,10 +99,10 @@ export function insertNote(transaction, note, currentTime) {
   );
 }
 
-/** updated_at never decreases, so an older backup cannot win a merge after the clock is set back. */
 export function updateNote(transaction, note, currentTime) {
   return transaction.runAsync(
-    `UPDATE note SET title = ?2, body = ?3, tags = ?4, search_text = ?5, updated_at = max(updated_at, ?6)
+    `UPDATE note SET title = ?2, body = ?3, tags = ?4, search_text = ?5,
+       updated_at = ${buildUpdatedAtSql('?6')}
      WHERE id = ?1 AND (title, body, tags) != (?2, ?3, ?4)`,
     getEditableValues(note, currentTime),
   );

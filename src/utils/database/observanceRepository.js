@@ -36,23 +36,25 @@ export function getObservanceDetails(contentDatabase, observanceId) {
 }
 
 /** changes holds any of isMuted, isReminderOn and reminderOffsetDays. */
-export function updateObservancePreference(userDatabase, observanceId, changes, currentTime) {
+export function updateObservancePreferences(userDatabase, observanceIds, changes, currentTime) {
   return userDatabase.write(async (transaction) => {
     const preferences = await getObservancePreferences(transaction);
-    const { isMuted, isReminderOn, reminderOffsetDays } = {
-      ...(preferences[observanceId] ?? DEFAULT_PREFERENCE),
-      ...changes,
-    };
-    await transaction.runAsync(
-      `REPLACE INTO observance_preference (observance_id, is_muted, is_reminder_on, reminder_offset_days, updated_at)
+    for (const observanceId of observanceIds) {
+      const { isMuted, isReminderOn, reminderOffsetDays } = {
+        ...(preferences[observanceId] ?? DEFAULT_PREFERENCE),
+        ...changes,
+      };
+      await transaction.runAsync(
+        `REPLACE INTO observance_preference (observance_id, is_muted, is_reminder_on, reminder_offset_days, updated_at)
        VALUES (?, ?, ?, ?, ?)`,
-      [
-        observanceId,
-        Number(isMuted),
-        Number(isReminderOn),
-        reminderOffsetDays,
-        currentTime.toISOString(),
-      ],
-    );
+        [
+          observanceId,
+          Number(isMuted),
+          Number(isReminderOn),
+          reminderOffsetDays,
+          currentTime.toISOString(),
+        ],
+      );
+    }
   });
 }

@@ -1,5 +1,5 @@
 async function hasExpectedHash(connection, expectedHash) {
-  // A partly copied file makes this query fail, which also calls for a new copy.
+  // A partly copied file makes this query fail, which also requires a new copy.
   const row = await connection.getFirstAsync('SELECT hash FROM content_version').catch(() => null);
   return row?.hash === expectedHash;
 }

@@ -1,8 +1,8 @@
 import { createUserDatabase } from './createUserDatabase.js';
 import { migrateUserDatabase } from './migrateUserDatabase.js';
 
-// SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB.
-const CORRUPTION_MESSAGE = /malformed|not a database/i;
+// SQLite's messages for SQLITE_CORRUPT, SQLITE_NOTADB and a corrupt header.
+const CORRUPTION_MESSAGE = /malformed|not a database|unsupported file format/i;
 
 /** Checks and migrates the connection, and resolves to it. A damaged one is closed. */
 export async function prepareUserConnection(connection) {
@@ -16,7 +16,7 @@ export async function prepareUserConnection(connection) {
     await migrateUserDatabase(connection);
     return connection;
   } catch (error) {
-    // expo-sqlite reuses an open connection, which would outlive the deletion of a damaged file.
+    // An open connection would outlive the deletion of a corrupt file.
     if (CORRUPTION_MESSAGE.test(error.message)) {
       await connection.closeAsync();
     }
@@ -24,21 +24,21 @@ export async function prepareUserConnection(connection) {
   }
 }
 
-/** A damaged file is left as it is, and an in-memory database takes its place. Other errors are thrown. */
+/** A corrupt file is not modified, and an in-memory database replaces it. Other errors are thrown. */
 export async function openUserDatabase(databases) {
   try {
     const connection = await prepareUserConnection(await databases.openUserConnection());
-    return { userDatabase: createUserDatabase(connection), isUserDatabaseDamaged: false };
+    return { userDatabase: createUserDatabase(connection), isUserDatabaseCorrupt: false };
   } catch (error) {
     if (!CORRUPTION_MESSAGE.test(error.message)) {
       throw error;
     }
     const connection = await prepareUserConnection(await databases.openMemoryConnection());
-    return { userDatabase: createUserDatabase(connection), isUserDatabaseDamaged: true };
+    return { userDatabase: createUserDatabase(connection), isUserDatabaseCorrupt: true };
   }
 }
 
 /** True from a start on a damaged file until an erase replaces that file. */
-export function isUsingMemoryDatabase({ userDatabase, isUserDatabaseDamaged }) {
-  return isUserDatabaseDamaged && userDatabase.getResetCount() === 0;
+export function isUsingMemoryDatabase({ userDatabase, isUserDatabaseCorrupt }) {
+  return isUserDatabaseCorrupt && userDatabase.getResetCount() === 0;
 }

@@ -1,7 +1,7 @@
+import { listDetails } from './queryDetails.js';
 import { MIXED_TOPIC, QUIZ_HISTORY_LENGTH } from '../../constants/quiz.js';
 import { selectQuestionIds } from '../quiz/selectQuestionIds.js';
 import { shuffleItems } from '../quiz/shuffleItems.js';
-import { listDetails } from './queryDetails.js';
 
 /** Resolves to [{ topic, attemptCount, bestCount }] for the topics that have a finished attempt. */
 export function listQuizResults(userDatabase) {

@@ -15,7 +15,7 @@ export async function getLastReadPassage({ contentDatabase, userDatabase }, work
 }
 
 /** Returns the chapter and the index to open it at: params.passageId, or else the stored position. */
-export async function openChapter(runtime, params) {
+export async function loadChapterPosition(runtime, params) {
   const chapter = await getChapter(runtime.contentDatabase, params);
   if (!chapter) {
     return null;

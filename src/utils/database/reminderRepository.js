@@ -1,8 +1,8 @@
-import { listRequiredAstroYears } from '../calendar/occurrences.js';
-import { getReminderRange, planReminders } from '../calendar/planReminders.js';
 import { loadAstroDates } from './astroRepository.js';
 import { getObservancePreferences, listObservances } from './observanceRepository.js';
 import { listRemindedUserEvents } from './userEventRepository.js';
+import { listRequiredAstroYears } from '../calendar/occurrences.js';
+import { getReminderRange, planReminders } from '../calendar/planReminders.js';
 
 /** The user data that a plan depends on. It is read after every write, so it avoids the content and astronomy. */
 export async function loadReminderInputs({ userDatabase, settingsStore }) {

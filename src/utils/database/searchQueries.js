@@ -1,6 +1,6 @@
-import { groupSearchResults } from '../search/groupSearchResults.js';
 import { searchNotes } from './noteRepository.js';
 import { searchContent } from './searchRepository.js';
+import { groupSearchResults } from '../search/groupSearchResults.js';
 
 /** Searches the bundled content and the journal. Returns { query, sections }. */
 export async function searchEverything({ contentDatabase, userDatabase }, query) {

@@ -1,7 +1,8 @@
-import { parseReference } from '../search/parseReference.js';
+import { getPassage } from './textRepository.js';
+import { listReferenceIds, parseReference } from '../search/parseReference.js';
+import { promotePhrases } from '../search/promotePhrases.js';
 import { getWholeNameKey, rankDocuments } from '../search/rankDocuments.js';
 import { tokenizeSearchText } from '../search/tokenizeSearchText.js';
-import { getPassage } from './textRepository.js';
 
 async function findMatches(contentDatabase, words) {
   const wholeNameKey = getWholeNameKey(words);
@@ -30,9 +31,18 @@ async function searchWords(contentDatabase, words) {
     [JSON.stringify(matches.map((match) => match.documentId))],
   );
   const documentsById = JSON.parse(documents);
-  return matches.map(({ documentId, score }) =>
+  const results = matches.map(({ documentId, score }) =>
     Object.assign(documentsById[documentId], { score }),
   );
+  return promotePhrases(results, words);
+}
+
+/** If nothing matches, it tries again without each final s, for "thors hammer". */
+async function searchWordsOrSingulars(contentDatabase, words) {
+  const results = await searchWords(contentDatabase, words);
+  const singulars = words.map((word) => word.replace(/(...)s$/, '$1'));
+  const shouldRetry = results.length === 0 && singulars.join() !== words.join();
+  return shouldRetry ? searchWords(contentDatabase, singulars) : results;
 }
 
 /** Resolves words such as ["hav", "77"] or ["gylfaginning", "21", "3"] to the passages they cite. */
@@ -50,11 +60,12 @@ async function searchReference(contentDatabase, words) {
   );
   const passages = await Promise.all(
     titleMatches.map(async ({ workId }) => {
-      const passageId = [workId, ...numbers].join('/');
-      return (
-        (await getPassage(contentDatabase, passageId)) ??
-        getPassage(contentDatabase, `${passageId}/1`)
+      const candidates = await Promise.all(
+        listReferenceIds(workId, numbers).map((passageId) =>
+          getPassage(contentDatabase, passageId),
+        ),
       );
+      return candidates.find(Boolean);
     }),
   );
   return passages.filter(Boolean).map(({ id, citation, body, emblem }) => ({
@@ -76,7 +87,7 @@ export async function searchContent(contentDatabase, query) {
   }
   const resultLists = await Promise.all([
     searchReference(contentDatabase, words),
-    searchWords(contentDatabase, words),
+    searchWordsOrSingulars(contentDatabase, words),
   ]);
   return resultLists.flat();
 }

@@ -1,3 +1,4 @@
+import { buildUpdatedAtSql } from './buildUpdatedAtSql.js';
 import { USER_TRADITION } from '../../constants/calendar.js';
 import { EMBLEMS } from '../../constants/emblems.js';
 
@@ -48,7 +49,7 @@ export function saveUserEvent(userDatabase, event, currentTime) {
       `INSERT INTO user_event (${SUMMARY_COLUMNS}, description, created_at, updated_at)
        VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?9)
        ON CONFLICT (id) DO UPDATE SET title = ?2, start_date = ?3, time = ?4, repeats_yearly = ?5,
-         is_reminder_on = ?6, reminder_offset_days = ?7, description = ?8, updated_at = ?9`,
+         is_reminder_on = ?6, reminder_offset_days = ?7, description = ?8, updated_at = ${buildUpdatedAtSql('?9')}`,
       [
         event.id,
         event.title,
@@ -70,7 +71,8 @@ export function updateUserEventReminder(userDatabase, eventId, changes, currentT
   return userDatabase.write((transaction) =>
     transaction.runAsync(
       `UPDATE user_event SET is_reminder_on = coalesce(?, is_reminder_on),
-         reminder_offset_days = coalesce(?, reminder_offset_days), updated_at = ? WHERE id = ?`,
+         reminder_offset_days = coalesce(?, reminder_offset_days),
+         updated_at = ${buildUpdatedAtSql('?')} WHERE id = ?`,
       [
         isReminderOn === null ? null : Number(isReminderOn),
         reminderOffsetDays,

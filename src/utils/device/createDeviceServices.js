@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAsync } from 'expo-font';
 import uuid from 'react-native-uuid';
 
-import { computeAstroDates } from '../calendar/astro.js';
 import { clipboard } from './clipboard.js';
 import { databases } from './databases.js';
 import { datePicker } from './datePicker.js';
@@ -14,6 +13,7 @@ import { notifications } from './notifications.js';
 import { sharing } from './sharing.js';
 import { speech } from './speech.js';
 import { splashScreen } from './splashScreen.js';
+import { computeAstroDates } from '../calendar/astro.js';
 
 export function createDeviceServices() {
   return {

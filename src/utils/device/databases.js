@@ -12,6 +12,10 @@ export const USER_DATABASE_NAME = 'user.db';
 // expo-sqlite never replaces an existing file, so each content version has its own name.
 const CONTENT_DATABASE_NAME = `content-${contentManifest.hash}.db`;
 
+// Android closes a cached connection when any one of its JavaScript wrappers is garbage-collected, and
+// App mounts again in the same process after a change of font size or language.
+const OPEN_OPTIONS = { useNewConnection: true };
+
 export function getDatabaseDirectory() {
   // expo-sqlite gives a path, and expo-file-system needs a URI.
   return new Directory(`file://${defaultDatabaseDirectory}`);
@@ -25,7 +29,7 @@ export const databases = {
       assetId: contentAssetId,
       forceOverwrite: shouldOverwrite,
     });
-    return openDatabaseAsync(CONTENT_DATABASE_NAME);
+    return openDatabaseAsync(CONTENT_DATABASE_NAME, OPEN_OPTIONS);
   },
 
   async deleteOutdatedContent() {
@@ -35,6 +39,6 @@ export const databases = {
       .forEach((file) => file.delete());
   },
 
-  openUserConnection: () => openDatabaseAsync(USER_DATABASE_NAME),
-  openMemoryConnection: () => openDatabaseAsync(':memory:'),
+  openUserConnection: () => openDatabaseAsync(USER_DATABASE_NAME, OPEN_OPTIONS),
+  openMemoryConnection: () => openDatabaseAsync(':memory:', OPEN_OPTIONS),
 };

@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { EXPORT_FILE_TYPES } from '../../constants/backup.js';
 import { getDatabaseDirectory, USER_DATABASE_NAME } from './databases.js';
+import { EXPORT_FILE_TYPES } from '../../constants/backup.js';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 // The exports, expo-document-picker's copies, and react-native-view-shot's images on Android.

@@ -7,7 +7,7 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-// Ticks that are closer together than this merge into a buzz.
+// Ticks that are closer together than this are felt as one continuous vibration.
 const MIN_TICK_INTERVAL_MS = 50;
 
 let lastTickTime = -Infinity;

@@ -2,6 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
+// Android can deliver an inexact alarm an hour or more after its triggerTime.
+const MAX_DELIVERY_DELAY_MS = 2 * 60 * 60 * 1000;
 const FIRST_API_LEVEL_WITH_INEXACT_ALARMS = 31;
 
 // Without a handler, a reminder that arrives while the app is open is not shown.
@@ -46,6 +48,17 @@ export const notifications = {
 
   cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
+  /** Like cancelAll, but keeps a reminder that is due and still awaits delivery. */
+  async cancelUpcoming() {
+    for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const delayMs = Date.now() - content.data?.triggerTime;
+      const isAwaitingDelivery = delayMs >= 0 && delayMs < MAX_DELIVERY_DELAY_MS;
+      if (!isAwaitingDelivery) {
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    }
+  },
+
   /** Removes delivered reminders from the notification tray. */
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
@@ -53,7 +66,7 @@ export const notifications = {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: true },
+      content: { title, body, data: { ...data, triggerTime }, sound: true },
       // Without type, the notification would be shown at once.
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,

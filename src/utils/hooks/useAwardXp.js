@@ -1,13 +1,14 @@
 import { useCallback } from 'react';
 
+import { useActionRunner } from './useActionRunner.js';
+import { useRuntime } from './useRuntime.js';
+import { useToast } from './useToast.js';
 import { awardXp } from '../database/xpRepository.js';
 import { getLevelProgress } from '../xp/getLevelProgress.js';
-import { useRuntime } from './useRuntime.js';
-import { useActionRunner, useToast } from './useToast.js';
 
 /**
  * Returns a function that takes { reason, refKey, count, message } and resolves to the points awarded.
- * If message is given, a toast shows it with the points. A level-up is celebrated.
+ * If message is given, a toast shows it with the points. A new level shows a banner.
  */
 export function useAwardXp() {
   const { userDatabase, services, settingsStore, xpStore } = useRuntime();
@@ -25,7 +26,7 @@ export function useAwardXp() {
       if (points > 0 && !settingsStore.getState().settings.isXpHidden) {
         const { level } = getLevelProgress(totalXp);
         if (level > getLevelProgress(totalXp - points).level) {
-          xpStore.setState({ celebratedLevel: level });
+          xpStore.setState({ announcedLevel: level });
         }
         if (message) {
           showToast(`${message} · +${points} XP`, { icon: 'sparkles' });

@@ -1,5 +1,6 @@
+import { useActionRunner } from './useActionRunner.js';
 import { useServices } from './useRuntime.js';
-import { useActionRunner, useToast } from './useToast.js';
+import { useToast } from './useToast.js';
 
 /** Returns copyText(text), which confirms with a toast. */
 export function useCopyText() {

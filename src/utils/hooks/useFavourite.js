@@ -1,11 +1,12 @@
+import { useActionRunner } from './useActionRunner.js';
+import { useUserQuery } from './useQuery.js';
+import { useRuntime } from './useRuntime.js';
+import { useToast } from './useToast.js';
 import {
   addFavourite,
   listFavouriteIds,
   removeFavourite,
 } from '../database/favouriteRepository.js';
-import { useUserQuery } from './useQuery.js';
-import { useRuntime } from './useRuntime.js';
-import { useActionRunner, useToast } from './useToast.js';
 
 const FAILURE_MESSAGE = 'Your favourites could not be changed. Please try again.';
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { isUsingMemoryDatabase } from '../database/openUserDatabase.js';
 import { useRuntime } from './useRuntime.js';
+import { isUsingMemoryDatabase } from '../database/openUserDatabase.js';
 
 export function useIsUsingMemoryDatabase() {
   const runtime = useRuntime();

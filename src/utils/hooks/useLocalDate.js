@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { getLocalDate, getMsUntilNextDay } from '../calendar/localDate.js';
 import { useServices } from './useRuntime.js';
+import { getLocalDate, getMsUntilNextDay } from '../calendar/localDate.js';
 
 /** Returns today's "YYYY-MM-DD". It updates at local midnight and when the app returns to the foreground. */
 export function useLocalDate() {

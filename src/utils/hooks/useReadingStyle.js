@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { READING_LINE_HEIGHT_RATIO } from '../../constants/typography.js';
 import { useSetting } from './useSetting.js';
+import { READING_LINE_HEIGHT_RATIO } from '../../constants/typography.js';
 
 /** The fontSize and lineHeight for the user's reading size. */
 export function useReadingStyle() {

@@ -1,6 +1,6 @@
-import { deleteNote, insertNote, updateNote } from '../database/noteRepository.js';
 import { createAutosave } from './createAutosave.js';
-import { isDraftUntouched } from './noteDraft.js';
+import { isDraftUnmodified } from './noteDraft.js';
+import { deleteNote, insertNote, updateNote } from '../database/noteRepository.js';
 
 /**
  * Autosaves the { title, body, tags } of one note while its editor is open. A note with isNew has a row
@@ -14,7 +14,7 @@ export function createNoteSession({ userDatabase, clock, note }) {
   const isRemoved = () => isDeleted || userDatabase.getResetCount() !== initialResetCount;
 
   async function writeFields(fields) {
-    const shouldStore = !(note.isNew && isDraftUntouched(note, fields));
+    const shouldStore = !(note.isNew && isDraftUnmodified(note, fields));
     await userDatabase.write(async (transaction) => {
       // Checked inside the transaction, because an erase may be ahead of it in the database's queue.
       if (isRemoved()) {

@@ -1,6 +1,6 @@
-// Each function takes an edit, { name, length, omittedCount }, and returns null if there is nothing to say.
+// Each function takes an edit, { name, length, omittedCount }, and returns null if no message applies.
 import { COUNTER_THRESHOLD, NOTE_FIELDS } from '../../constants/journal.js';
-import { formatCount, formatNumber } from './formatCount.js';
+import { formatCount, formatNumber } from '../text/formatCount.js';
 
 export function describeCounter({ name, length }) {
   const { label, maxLength } = NOTE_FIELDS[name];

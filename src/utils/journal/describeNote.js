@@ -1,8 +1,7 @@
-import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import { NOTE_PREVIEW_LENGTH, UNTITLED_NOTE_TITLE } from '../../constants/journal.js';
 import { getMoonPhase } from '../calendar/getMoonPhase.js';
 import { formatLocalDate, getLocalDate } from '../calendar/localDate.js';
-import { getDailyRuneIndex } from '../runes/getDailyRuneIndex.js';
+import { getDailyRune } from '../runes/getDailyRune.js';
 import { buildSnippet } from '../search/buildSnippet.js';
 
 export function getNoteTitle({ title, origin }) {
@@ -17,7 +16,7 @@ export function formatNoteDate({ createdAt }, template = 'dddd D MMMM YYYY') {
 /** Returns { moonPhase, rune } for the local day on which the note was created. */
 export function getNoteDay({ createdAt }) {
   const localDate = getLocalDate(createdAt);
-  return { moonPhase: getMoonPhase(localDate), rune: ELDER_FUTHARK[getDailyRuneIndex(localDate)] };
+  return { moonPhase: getMoonPhase(localDate), rune: getDailyRune(localDate) };
 }
 
 /** Returns [{ text, isMatch }]: the start of the body, or the part that matches query. */

@@ -1,5 +1,5 @@
+import { truncateNoteEdit } from './truncateNoteEdit.js';
 import { MAX_NOTE_BODY_LENGTH } from '../../constants/journal.js';
-import { fitEdit } from './fitEdit.js';
 
 /** A new note. origin is optional; its quote opens the body. */
 export function buildNoteDraft({ id, origin, currentTime }) {
@@ -8,7 +8,7 @@ export function buildNoteDraft({ id, origin, currentTime }) {
     id,
     isNew: true,
     title: '',
-    body: fitEdit('', quotation, MAX_NOTE_BODY_LENGTH).text,
+    body: truncateNoteEdit('', quotation, MAX_NOTE_BODY_LENGTH).text,
     tags: [],
     origin: origin
       ? { targetType: origin.targetType, targetId: origin.targetId, label: origin.label }
@@ -18,6 +18,6 @@ export function buildNoteDraft({ id, origin, currentTime }) {
 }
 
 /** Whether the fields hold nothing of the user's own: only white space and the draft's quote. */
-export function isDraftUntouched(draft, { title, body, tags }) {
+export function isDraftUnmodified(draft, { title, body, tags }) {
   return title.trim() === '' && tags.length === 0 && ['', draft.body.trim()].includes(body.trim());
 }

@@ -30,7 +30,7 @@ export function addTypedTags(tags, tagInput, knownTags = []) {
   return allTags;
 }
 
-/** The rules of the editor's form. fitEdit keeps the title and the body within their limits. */
+/** The rules of the editor's form. truncateNoteEdit keeps the title and the body within their limits. */
 export const noteFormSchema = object({
   tags: array(),
   tagInput: string()

@@ -1,3 +1,4 @@
+import { normalizeName } from './normalizeName.js';
 import {
   CHILD_SUFFIXES,
   GENITIVE_RULES,
@@ -5,7 +6,6 @@ import {
   IRREGULAR_EXPLANATION,
   IRREGULAR_GENITIVES,
 } from '../../constants/patronymics.js';
-import { normalizeName } from './normalizeName.js';
 
 function inflectWord(word, parentType) {
   const irregularGenitives = IRREGULAR_GENITIVES[parentType];

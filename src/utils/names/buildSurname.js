@@ -1,6 +1,6 @@
-import { joinTokens, tokenizeText } from '../runes/transliterateText.js';
 import { derivePatronymic } from './buildPatronymic.js';
 import { surnameSchema } from './surnameSchema.js';
+import { joinTokens, tokenizeText } from '../runes/transliterateText.js';
 
 // Favourites store these ids, so the order and the separator must not change.
 const ID_FIELDS = ['givenName', 'parentName', 'parentType', 'childType'];

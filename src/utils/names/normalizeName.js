@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters } from '../runes/splitCharacters.js';
+import { removeInvisibleCharacters } from '../text/splitCharacters.js';
 
 // McKenzie and DeShawn have a second capital on purpose.
 const PREFIXED_NAME = /^(Ma?c|De|L[ae])[A-Z][a-z]{2,}$/;

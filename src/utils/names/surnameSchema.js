@@ -1,12 +1,12 @@
 import { object, string } from 'yup';
 
+import { normalizeName } from './normalizeName.js';
 import {
   CHILD_TYPE_LABELS,
   MAX_NAME_LETTER_COUNT,
   PARENT_TYPE_LABELS,
 } from '../../constants/patronymics.js';
-import { splitCharacters } from '../runes/splitCharacters.js';
-import { normalizeName } from './normalizeName.js';
+import { splitCharacters } from '../text/splitCharacters.js';
 
 const LETTER = /^\p{L}/u;
 const SEPARATOR = /^[ ’-]$/;

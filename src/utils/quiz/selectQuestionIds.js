@@ -1,5 +1,5 @@
-import { QUIZ_QUESTION_COUNT } from '../../constants/quiz.js';
 import { shuffleItems } from './shuffleItems.js';
+import { QUIZ_QUESTION_COUNT } from '../../constants/quiz.js';
 
 /** Maps each asked question id to a value from 1 (the oldest attempt) to history.length (the newest). */
 function getRecencyById(history) {
@@ -11,7 +11,7 @@ function getRecencyById(history) {
 }
 
 /** Removes and returns the best question of queue, which is sorted by recency. */
-function takeNextQuestion(queue, selection) {
+function dequeueQuestion(queue, selection) {
   const newSubjectIndex = queue.findIndex(
     ({ recency, subjectId }) =>
       recency === queue[0].recency &&
@@ -22,9 +22,9 @@ function takeNextQuestion(queue, selection) {
 
 /**
  * Chooses the questions of one attempt, in random order. pool is [{ id, topic, subjectId }]; history
- * holds the question ids of earlier attempts, newest first. Topics take turns. Within a topic, the
+ * holds the question ids of earlier attempts, newest first. Topics are used round-robin. Within a topic, the
  * question asked longest ago wins, and then one on a new subject, because a question's explanation
- * can give away the answer to another on the same subject.
+ * can reveal the answer to another on the same subject.
  */
 export function selectQuestionIds(pool, history, getRandomNumber) {
   const recencyById = getRecencyById(history);
@@ -37,7 +37,7 @@ export function selectQuestionIds(pool, history, getRandomNumber) {
   const selection = [];
   while (selection.length < Math.min(QUIZ_QUESTION_COUNT, pool.length)) {
     const queue = queues.shift();
-    selection.push(takeNextQuestion(queue, selection));
+    selection.push(dequeueQuestion(queue, selection));
     if (queue.length > 0) {
       queues.push(queue);
     }

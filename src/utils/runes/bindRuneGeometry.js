@@ -1,4 +1,6 @@
 // A layer is { runeId, isMirrored, offset }. A rune's twigs are its strokes other than its stave.
+import { getElderRune } from './getElderRune.js';
+import { buildStrokePath } from './strokePaths.js';
 import {
   MAX_OFFSET,
   MAX_RUNE_SCALE,
@@ -7,8 +9,6 @@ import {
   STAVE_LENGTH,
   STAVE_OVERHANG,
 } from '../../constants/bindRune.js';
-import { getElderRune } from './getElderRune.js';
-import { buildStrokePath } from './strokePaths.js';
 
 const RUNE_HEIGHT = 100;
 const SHARED_STAVE = [

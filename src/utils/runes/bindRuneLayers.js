@@ -1,6 +1,6 @@
-import { MAX_OFFSET } from '../../constants/bindRune.js';
 import { clampOffset, stackRunes } from './bindRuneGeometry.js';
 import { getElderRune } from './getElderRune.js';
+import { MAX_OFFSET } from '../../constants/bindRune.js';
 
 /** Layers that put the runes on the stave in order, from the top, without overlap. */
 export function arrangeLayers(runeIds) {
@@ -18,7 +18,7 @@ function isAdjusted(layers) {
   );
 }
 
-/** Adds or removes runeId. The other runes are arranged afresh, unless the user has adjusted any. */
+/** Adds or removes runeId. The other runes are rearranged, unless the user has adjusted any. */
 export function toggleLayer(layers, runeId) {
   const previousIds = layers.map((layer) => layer.runeId);
   const runeIds = previousIds.includes(runeId)

@@ -1,6 +1,7 @@
 import { formatRuneNames } from './bindRuneLayers.js';
+import { normalizeSingleLine } from '../text/normalizeSingleLine.js';
 
 /** The typed name without stray white space, or the names of the runes if it is empty. */
 export function resolveBindRuneName({ name, layers }) {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim() || formatRuneNames(layers);
+  return normalizeSingleLine(name) || formatRuneNames(layers);
 }

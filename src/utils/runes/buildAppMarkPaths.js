@@ -1,6 +1,6 @@
-import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import { getElderRune } from './getElderRune.js';
-import { buildRuneRingPath, buildStrokePath, placeStrokes } from './strokePaths.js';
+import { buildRuneRingPath, buildStrokePath, transformStrokes } from './strokePaths.js';
+import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 
 function buildCirclePath(radius) {
   return `M${200 - radius} 200a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
@@ -10,12 +10,14 @@ export const APP_MARK_VIEW_BOX = '0 0 400 400';
 
 /** The app's mark, Raidho inside a ring of the futhark, as [{ path, strokeWidth }]. isSimplified leaves out the fine lines. */
 export function buildAppMarkPaths({ isSimplified = false } = {}) {
-  const placeRaidho = (height) =>
-    buildStrokePath(placeStrokes(getElderRune('elder-raidho').strokes, { x: 204, y: 200, height }));
+  const buildRaidhoPath = (height) =>
+    buildStrokePath(
+      transformStrokes(getElderRune('elder-raidho').strokes, { x: 204, y: 200, height }),
+    );
   if (isSimplified) {
     return [
       { path: buildCirclePath(160), strokeWidth: 26 },
-      { path: placeRaidho(180), strokeWidth: 30 },
+      { path: buildRaidhoPath(180), strokeWidth: 30 },
     ];
   }
   return [
@@ -25,6 +27,6 @@ export function buildAppMarkPaths({ isSimplified = false } = {}) {
       strokeWidth: 3.6,
     },
     { path: buildCirclePath(114), strokeWidth: 3.6 },
-    { path: placeRaidho(142), strokeWidth: 18 },
+    { path: buildRaidhoPath(142), strokeWidth: 18 },
   ];
 }

@@ -1,7 +1,7 @@
-import { RUNE_SCRIPTS } from '../../constants/runeScripts.js';
 import { isRunicText, readRunes } from './readRunes.js';
-import { removeInvisibleCharacters } from './splitCharacters.js';
 import { joinTokens, tokenizeText } from './transliterateText.js';
+import { RUNE_SCRIPTS } from '../../constants/runeScripts.js';
+import { removeInvisibleCharacters } from '../text/splitCharacters.js';
 
 /**
  * Returns { isReading, script, scriptName, runes, latinText, output, tokens }. With isReading, text

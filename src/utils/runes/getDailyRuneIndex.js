@@ -1,5 +1,5 @@
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
-import { hashText } from '../calendar/hashText.js';
+import { hashText } from '../text/hashText.js';
 
 /** localDate is "YYYY-MM-DD". Returns an index into ELDER_FUTHARK. */
 export function getDailyRuneIndex(localDate) {

@@ -1,3 +1,4 @@
+import { buildStrokePath, transformStrokes } from './strokePaths.js';
 import { ELDER_FUTHARK } from '../../constants/elderFuthark.js';
 import {
   ELDER_GLYPHS,
@@ -6,7 +7,6 @@ import {
   OGHAM_SCORE_SPACING,
   OGHAM_STEM_PATH,
 } from '../../constants/glyphPaths.js';
-import { buildStrokePath, placeStrokes } from './strokePaths.js';
 
 export function isOghamGlyph(glyph) {
   return /^[\u1681-\u169a]/.test(glyph);
@@ -29,6 +29,6 @@ export function getGlyphPath(glyph) {
   }
   const elderRune = ELDER_FUTHARK[ELDER_GLYPHS.indexOf(glyph)];
   return elderRune
-    ? buildStrokePath(placeStrokes(elderRune.strokes, { x: 0, y: 50, height: 100 }))
+    ? buildStrokePath(transformStrokes(elderRune.strokes, { x: 0, y: 50, height: 100 }))
     : GLYPH_PATHS[glyph];
 }

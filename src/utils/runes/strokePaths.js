@@ -1,3 +1,5 @@
+import { getPolarPoint } from '../geometry/getPolarPoint.js';
+
 export function buildStrokePath(strokes) {
   return strokes
     .map((points) => `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`)
@@ -5,7 +7,7 @@ export function buildStrokePath(strokes) {
 }
 
 /** Scales strokes to height, rotates them clockwise by angle degrees and centres them on (x, y). */
-export function placeStrokes(strokes, { x, y, height, angle = 0 }) {
+export function transformStrokes(strokes, { x, y, height, angle = 0 }) {
   const xValues = strokes.flat().map(([pointX]) => pointX);
   const centerX = (Math.min(...xValues) + Math.max(...xValues)) / 2;
   const radians = (angle * Math.PI) / 180;
@@ -23,10 +25,8 @@ export function placeStrokes(strokes, { x, y, height, angle = 0 }) {
 export function buildRuneRingPath(runes, { center, radius, height }) {
   const strokes = runes.flatMap((rune, index) => {
     const angle = (index * 360) / runes.length;
-    const radians = (angle * Math.PI) / 180;
-    const x = center + radius * Math.sin(radians);
-    const y = center - radius * Math.cos(radians);
-    return placeStrokes(rune.strokes, { x, y, height, angle });
+    const [x, y] = getPolarPoint(angle, radius).map((value) => center + value);
+    return transformStrokes(rune.strokes, { x, y, height, angle });
   });
   return buildStrokePath(strokes);
 }

@@ -8,7 +8,7 @@ import {
   RUNIC_DIVIDER,
   TRANSLITERATION_SCRIPTS,
 } from '../../constants/transliteration.js';
-import { removeInvisibleCharacters, splitCharacters } from './splitCharacters.js';
+import { removeInvisibleCharacters, splitCharacters } from '../text/splitCharacters.js';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 

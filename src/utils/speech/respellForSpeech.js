@@ -5,13 +5,19 @@ const WORD = /\p{L}+/gu;
 const NON_ASCII_LETTER = /[^a-z]/i;
 // No English word ends in these consonants plus r, as Heimdallr, Surtr and Gunnarr do.
 const NOMINATIVE_NAME = /^[A-Z][a-z]+[bdfgklmnprst]r$/;
+// Nor does one start with hl, hn, hr or hv, and very few have j after a consonant, as Bjarni does.
+const NORSE_CONSONANT_CLUSTER = /^H[lnrv]|^[A-Z](?:[a-z]*[fglmnrt])?j/;
 const LACUNA = /\. \. \./g;
 
 function respellWord(word) {
   if (Object.hasOwn(SPOKEN_NAMES, word)) {
     return SPOKEN_NAMES[word];
   }
-  if (!NON_ASCII_LETTER.test(word) && !NOMINATIVE_NAME.test(word)) {
+  if (
+    !NON_ASCII_LETTER.test(word) &&
+    !NOMINATIVE_NAME.test(word) &&
+    !NORSE_CONSONANT_CLUSTER.test(word)
+  ) {
     return word;
   }
   const lowerCaseWord = word.toLowerCase();

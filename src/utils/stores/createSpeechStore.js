@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
 
+import { checkVoiceAvailability } from './checkVoiceAvailability.js';
 import { respellForSpeech } from '../speech/respellForSpeech.js';
 import { splitUtterances } from '../speech/splitUtterances.js';
-import { checkVoiceAvailability } from './checkVoiceAvailability.js';
 
 const IDLE_STATE = { status: 'idle', ownerId: null, texts: [], index: 0, onFinish: undefined };
 
@@ -40,7 +40,10 @@ export function createSpeechStore({ speech, getRate, onUnavailable }) {
           await speakFrom(startIndex, isCancelled);
         }
       } catch (error) {
-        console.warn('Speech playback failed', error);
+        console.warn(
+          `startPlayback failed for ownerId ${get().ownerId} at index ${get().index}`,
+          error,
+        );
         hasVoice = false;
       }
       if (isCancelled()) {

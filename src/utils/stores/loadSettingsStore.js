@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
-import { DEFAULT_SETTINGS, SETTINGS_STORAGE_KEY } from '../../constants/settings.js';
 import { parseSettings } from './parseSettings.js';
+import { DEFAULT_SETTINGS, SETTINGS_STORAGE_KEY } from '../../constants/settings.js';
 
 function decodeSettings(json) {
   try {

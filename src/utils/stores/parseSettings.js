@@ -1,3 +1,4 @@
+import { FIRST_WEEKDAY_CHOICES } from '../../constants/calendar.js';
 import {
   CALENDAR_SYSTEMS,
   CALENDAR_TRADITIONS,
@@ -20,7 +21,7 @@ const VALIDATORS = {
     Array.isArray(value) && value.every((item) => CALENDAR_TRADITIONS.includes(item)),
   calendarSystem: (value) => CALENDAR_SYSTEMS.includes(value),
   hemisphere: (value) => Object.keys(HEMISPHERE_LABELS).includes(value),
-  firstDayOfWeek: (value) => [0, 1, 6].includes(value),
+  firstDayOfWeek: (value) => FIRST_WEEKDAY_CHOICES.includes(value),
   hasSeenIntroduction: isBoolean,
   hasSeenExportNotice: isBoolean,
 };

@@ -56,14 +56,20 @@ describeInTimeZone('Europe/Oslo', () => {
     expect(screen.getByText(explanation)).toBeOnTheScreen();
   });
 
-  test('changes month on a swipe, but not on a short drag', async () => {
+  test('changes month on a swipe', async () => {
+    await openCalendar();
+
+    await swipeGrid(-120);
+
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+  });
+
+  test('keeps the month on a short drag', async () => {
     await openCalendar();
 
     await swipeGrid(-20);
-    expect(screen.getByText('January 2027')).toBeOnTheScreen();
 
-    await swipeGrid(-120);
-    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+    expect(screen.getByText('January 2027')).toBeOnTheScreen();
   });
 
   test('jumps to another year and back to today', async () => {
@@ -93,17 +99,25 @@ describeInTimeZone('Europe/Oslo', () => {
     expect(getSelectedDay().getByText('Imbolc')).toBeOnTheScreen();
   });
 
-  test('applies the traditions and the first day of the week chosen in its settings', async () => {
+  test('hides a tradition that is switched off', async () => {
     await openCalendar();
 
     await pressButton('Calendar settings');
     await pressControl('switch', 'Celtic');
+    await pressButton('Back');
+
+    expect(screen.queryByText('Dydd Santes Dwynwen')).toBeNull();
+  });
+
+  test('starts the week on the chosen day', async () => {
+    await openCalendar();
+
+    await pressButton('Calendar settings');
     await pressControl('radio', 'Sunday');
     await pressButton('Back');
 
     const weekdayNames = screen.getAllByText(/^(Sun|Mán)$/, { includeHiddenElements: true });
     expect(weekdayNames[0]).toHaveTextContent('Sun');
-    expect(screen.queryByText('Dydd Santes Dwynwen')).toBeNull();
   });
 });
 

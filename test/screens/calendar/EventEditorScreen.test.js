@@ -119,12 +119,20 @@ test('leaves without asking when nothing has changed', async () => {
   expect(screen.getByRole('heading', { name: 'Supper' })).toBeOnTheScreen();
 });
 
-test('deletes an event only after confirmation, and returns to the calendar', async () => {
+test('keeps an event when its deletion is cancelled', async () => {
   await openStoredEvent();
-  await fillField('Title', 'Feast');
 
   await pressButton('Delete event');
   await pressButton('Cancel');
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Supper' })).toBeOnTheScreen();
+});
+
+test('returns to the calendar after deleting an edited event', async () => {
+  await openStoredEvent();
+  await fillField('Title', 'Feast');
+
   await pressButton('Delete event');
   await pressButton('Delete');
 

@@ -11,16 +11,32 @@ async function openYule() {
 }
 
 describeInTimeZone('Europe/Oslo', () => {
-  test('opens an observance from search at its next date, with its provenance, rule and source', async () => {
+  test.each([
+    ['next date', '22 December 2027'],
+    ['provenance', 'Attested feast, modern date'],
+    ['date rule', 'The day of the December solstice, in your time zone'],
+    ['source', /^Hákonar saga góða;/],
+  ])('shows an observance’s %s', async (_fact, expectedText) => {
     await openYule();
 
-    expect(screen.getByText('22 December 2027')).toBeOnTheScreen();
-    expect(screen.getByText('Attested feast, modern date')).toBeOnTheScreen();
-    expect(
-      screen.getByText('The day of the December solstice, in your time zone'),
-    ).toBeOnTheScreen();
-    expect(screen.getByText(/^Hákonar saga góða;/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Edit event' })).toBeNull();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('offers no way to edit or delete an observance', async () => {
+    await openYule();
+
+    expect(screen.queryByRole('button', { name: /^(Edit|Delete) event/ })).toBeNull();
+  });
+
+  test('shares one reminder between the versions of a feast', async () => {
+    const { notifications } = await renderApp();
+    await openSearchResult('yule', /^Yule, Norse,/);
+
+    await pressControl('switch', 'Remind me');
+    await pressButton('Alban Arthan, Celtic · Modern');
+
+    expect(screen.getByRole('switch', { name: 'Remind me' })).toBeChecked();
+    expect(notifications.scheduled).toHaveLength(1);
   });
 
   test('links to the same feast in another tradition', async () => {

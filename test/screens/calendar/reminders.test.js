@@ -40,7 +40,7 @@ test('asks for permission at the first toggle, not at launch', async () => {
   expect(listTriggerTimes(notifications)).toEqual([new Date('2027-01-25T09:00')]);
 });
 
-test('keeps a bell off and says why when permission is denied', async () => {
+test('keeps the reminder switch off and shows a message when permission is denied', async () => {
   await openCalendar({ notifications: createFakeNotifications({ permission: 'denied' }) });
 
   await pressControl('switch', 'Remind me of Dydd Santes Dwynwen');
@@ -51,15 +51,22 @@ test('keeps a bell off and says why when permission is denied', async () => {
   expect(screen.getByText(OFF_MESSAGE)).toBeOnTheScreen();
 });
 
-test('reschedules when the offset changes, and cancels when the reminder is switched off', async () => {
+test('reschedules when the offset changes', async () => {
   const { notifications } = await openCalendarWithReminder();
   await pressButton(/^Supper, In 9 days · 20 Jan/);
 
   await pressButton('Remind me a day earlier');
+
   expect(screen.getByText('Next: Tue 19 Jan 2027 at 09:00')).toBeOnTheScreen();
   expect(listTriggerTimes(notifications)).toEqual([new Date('2027-01-19T09:00')]);
+});
+
+test('cancels a reminder that is switched off', async () => {
+  const { notifications } = await openCalendarWithReminder();
+  await pressButton(/^Supper, In 9 days · 20 Jan/);
 
   await pressControl('switch', 'Remind me');
+
   expect(notifications.scheduled).toEqual([]);
 });
 
@@ -73,16 +80,16 @@ test('reschedules when the reminder hour changes', async () => {
   expect(listTriggerTimes(notifications)).toEqual([new Date('2027-01-20T18:00')]);
 });
 
-test('leaves the notifications alone after a change that does not affect them', async () => {
+test('does not reschedule after a change that does not affect them', async () => {
   const { notifications } = await openCalendarWithReminder();
-  notifications.cancelAll.mockClear();
+  notifications.cancelUpcoming.mockClear();
 
   await pressControl('radio', 'Celtic');
 
-  expect(notifications.cancelAll).not.toHaveBeenCalled();
+  expect(notifications.cancelUpcoming).not.toHaveBeenCalled();
 });
 
-test('refills on returning to the foreground', async () => {
+test('reschedules on returning to the foreground', async () => {
   const { notifications, clock } = await openCalendarWithReminder({ repeatsYearly: true });
 
   clock.setCurrentTime('2027-02-01T12:00');
@@ -91,18 +98,25 @@ test('refills on returning to the foreground', async () => {
   expect(listTriggerTimes(notifications)).toEqual([new Date('2028-01-20T09:00')]);
 });
 
-test('notices a revoked permission, and restores the reminder when it is granted again', async () => {
+test('detects a revoked permission', async () => {
   const { notifications } = await openCalendarWithReminder();
   await pressButton(/^Supper, In 9 days · 20 Jan/);
 
   notifications.permission = 'denied';
   await changeAppState('active');
+
   expect(screen.getByRole('switch', { name: 'Remind me' })).not.toBeChecked();
   expect(screen.getByText(OFF_MESSAGE)).toBeOnTheScreen();
   expect(notifications.scheduled).toEqual([]);
+});
+
+test('restores the reminder when the permission is granted again', async () => {
+  const { notifications } = await openCalendarWithReminder({ permission: 'denied' });
+  await pressButton(/^Supper, In 9 days · 20 Jan/);
 
   notifications.permission = 'granted';
   await changeAppState('active');
+
   expect(screen.getByRole('switch', { name: 'Remind me' })).toBeChecked();
   expect(notifications.scheduled).toHaveLength(1);
 });

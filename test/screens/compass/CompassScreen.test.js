@@ -3,11 +3,11 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { advanceTime, openTile } from './support.js';
 import { getRuneIndexAtAngle } from '../../../src/utils/compass/angles.js';
 import { getTotalXp } from '../../../src/utils/database/xpRepository.js';
 import { createFakeRandom } from '../../fakes/random.js';
 import { pressButton, pressControl } from '../../support/renderApp.js';
-import { advanceTime, openTile } from './support.js';
 
 const ANSUZ_INDEX = 3;
 
@@ -70,12 +70,19 @@ test('a spin frame renders nothing', async () => {
   expect(onRender).not.toHaveBeenCalled();
 });
 
-test('the needle ticks as it turns and gives one impact at rest', async () => {
+test('the needle ticks as it turns', async () => {
   const { services } = await openCompass();
 
   await spinToRest();
 
   expect(services.haptics.playTick.mock.calls.length).toBeGreaterThan(24);
+});
+
+test('the needle gives one impact at rest', async () => {
+  const { services } = await openCompass();
+
+  await spinToRest();
+
   expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
 });
 
@@ -157,7 +164,7 @@ test('a reading that could not be saved stays on screen and can be saved again',
   expect(screen.getByRole('button', { name: /^Ansuz, 11 January/ })).toBeOnTheScreen();
 });
 
-test('a deleted reading comes back with Undo', async () => {
+test('a deleted reading is restored by Undo', async () => {
   await openCompass();
   await spinToRest();
   await pressButton('Past readings');

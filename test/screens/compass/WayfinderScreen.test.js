@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { advanceTime, openTile } from './support.js';
 import { buildFlatField, createFakeHeading } from '../../fakes/heading.js';
 import { pressButton } from '../../support/renderApp.js';
-import { advanceTime, openTile } from './support.js';
 
 const SETTLING_TIME_MS = 3000;
 

@@ -2,11 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listNotes } from '../../../src/utils/database/noteRepository.js';
 import { listXpByReason } from '../../../src/utils/database/xpRepository.js';
-import {
-  createDatabasesWithNotes,
-  injectWriteFailures,
-  silenceWarnings,
-} from '../../support/personalData.js';
+import { injectWriteFailures, silenceWarnings } from '../../support/failures.js';
+import { createDatabasesWithNotes } from '../../support/personalData.js';
 import {
   changeAppState,
   fillField,

@@ -5,13 +5,8 @@ import { countRecords } from '../../../src/utils/database/backupRepository.js';
 import { createFakeDatabases } from '../../fakes/databases.js';
 import { createFakeFiles } from '../../fakes/files.js';
 import { openConnection } from '../../support/databases.js';
-import {
-  BACKUP_TEXT,
-  buildBackupText,
-  injectWriteFailures,
-  openFilledDatabase,
-  silenceWarnings,
-} from '../../support/personalData.js';
+import { injectWriteFailures, silenceWarnings } from '../../support/failures.js';
+import { BACKUP_TEXT, buildBackupText, openSeededDatabase } from '../../support/personalData.js';
 import {
   fillField,
   openTab,
@@ -25,15 +20,15 @@ async function navigateToPersonalData() {
   await pressButton(/^Your data/);
 }
 
-async function openPersonalData({ isFilled = false } = {}) {
-  const connection = isFilled ? (await openFilledDatabase()).connection : undefined;
+async function openPersonalData({ isSeeded = false } = {}) {
+  const connection = isSeeded ? (await openSeededDatabase()).connection : undefined;
   const services = await renderApp({ databases: createFakeDatabases(connection) });
   await navigateToPersonalData();
   return services;
 }
 
-async function offerBackup(services, text = BACKUP_TEXT, byteCount = undefined) {
-  services.files.offerFile(text, byteCount);
+async function pickBackupFile(services, text = BACKUP_TEXT, byteCount = undefined) {
+  services.files.setPickedFile(text, byteCount);
   await pressButton('Import from a file');
 }
 
@@ -51,7 +46,7 @@ describe('export', () => {
     ['Export all data', 'runestead-2027-01-11.json'],
     ['Export journal as Markdown', 'runestead-journal-2027-01-11.md'],
   ])('%s shares %s', async (buttonName, fileName) => {
-    const { files } = await openPersonalData({ isFilled: true });
+    const { files } = await openPersonalData({ isSeeded: true });
 
     await pressButton(buttonName);
 
@@ -73,7 +68,7 @@ describe('import', () => {
   test('shows what it will add before it changes anything', async () => {
     const services = await openPersonalData();
 
-    await offerBackup(services);
+    await pickBackupFile(services);
 
     expect(screen.getByText(/^2 journal entries\s1 calendar event/)).toBeOnTheScreen();
     expect(await countNotes(services)).toBe(0);
@@ -81,7 +76,7 @@ describe('import', () => {
 
   test('adds the records and applies the settings', async () => {
     const services = await openPersonalData();
-    await offerBackup(services);
+    await pickBackupFile(services);
 
     await pressButton('Import');
 
@@ -89,9 +84,9 @@ describe('import', () => {
     expect(await getStoredSettings(services)).toMatchObject({ hemisphere: 'south' });
   });
 
-  test('leaves the settings alone if the user says so', async () => {
+  test('does not apply the settings when the switch is off', async () => {
     const services = await openPersonalData();
-    await offerBackup(services);
+    await pickBackupFile(services);
 
     await pressControl('switch', 'Use its settings too');
     await pressButton('Import');
@@ -101,7 +96,7 @@ describe('import', () => {
 
   test('never returns the app to its introduction', async () => {
     const services = await openPersonalData();
-    await offerBackup(
+    await pickBackupFile(
       services,
       buildBackupText({ settings: { theme: 'dark', hasSeenIntroduction: false } }),
     );
@@ -116,23 +111,23 @@ describe('import', () => {
 
   test('finds nothing new in the same file twice', async () => {
     const services = await openPersonalData();
-    await offerBackup(services);
+    await pickBackupFile(services);
     await pressButton('Import');
 
-    await offerBackup(services);
+    await pickBackupFile(services);
 
     expect(screen.getByText('Nothing new to import')).toBeOnTheScreen();
   });
 
   test.each([
     ['truncated', BACKUP_TEXT.slice(0, 900), undefined, /cut short/],
-    ['foreign', '{"name":"other"}', undefined, /not a Runestead export/],
+    ['unknownFormat', '{"name":"other"}', undefined, /not a Runestead export/],
     ['newer', buildBackupText({ version: 2 }), undefined, /newer version/],
     ['oversized', BACKUP_TEXT, 100_000_001, /101 MB, and the limit is 100 MB/],
   ])('names the cause for a %s file', async (_name, text, byteCount, expectedMessage) => {
     const services = await openPersonalData();
 
-    await offerBackup(services, text, byteCount);
+    await pickBackupFile(services, text, byteCount);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(await countNotes(services)).toBe(0);
@@ -149,7 +144,7 @@ describe('import', () => {
 
 describe('erase', () => {
   test('offers an export and erases nothing until it is confirmed', async () => {
-    const services = await openPersonalData({ isFilled: true });
+    const services = await openPersonalData({ isSeeded: true });
 
     await pressButton('Erase all my data');
     await pressButton('Export first');
@@ -160,7 +155,7 @@ describe('erase', () => {
   });
 
   test('returns to a new installation without a restart', async () => {
-    await openPersonalData({ isFilled: true });
+    await openPersonalData({ isSeeded: true });
 
     await confirmErase();
     await pressButton(/^Skip/);
@@ -176,7 +171,7 @@ describe('a failed write', () => {
 
   test('of an import is reported and leaves the settings unchanged', async () => {
     const services = await openPersonalData();
-    await offerBackup(services);
+    await pickBackupFile(services);
     injectWriteFailures(services.databases.userConnection);
 
     await pressButton('Import');
@@ -186,7 +181,7 @@ describe('a failed write', () => {
   });
 
   test('of an erase is reported', async () => {
-    const services = await openPersonalData({ isFilled: true });
+    const services = await openPersonalData({ isSeeded: true });
     injectWriteFailures(services.databases.userConnection);
 
     await confirmErase();
@@ -198,7 +193,7 @@ describe('a failed write', () => {
 describe('a damaged database', () => {
   const BANNER_NAME = /^Changes are not being saved/;
 
-  async function launchWithDamagedFile() {
+  async function launchWithCorruptFile() {
     const databases = createFakeDatabases();
     const files = createFakeFiles();
     databases.openUserConnection = async () =>
@@ -209,7 +204,7 @@ describe('a damaged database', () => {
   }
 
   test('is explained and can be exported, and is not deleted', async () => {
-    const { files } = await launchWithDamagedFile();
+    const { files } = await launchWithCorruptFile();
 
     await pressButton('Export damaged file');
 
@@ -219,7 +214,7 @@ describe('a damaged database', () => {
   });
 
   test('leaves the journal usable under a banner, without claiming that it is saved', async () => {
-    await launchWithDamagedFile();
+    await launchWithCorruptFile();
     await pressButton('Continue');
     await openTab('Journal');
     await pressButton('New entry');
@@ -231,14 +226,14 @@ describe('a damaged database', () => {
   });
 
   test('is replaced by a working file when the user erases all data', async () => {
-    const services = await launchWithDamagedFile();
+    const services = await launchWithCorruptFile();
     await pressButton('Continue');
     await navigateToPersonalData();
 
     await confirmErase();
     await pressButton(/^Skip/);
     await navigateToPersonalData();
-    await offerBackup(services);
+    await pickBackupFile(services);
     await pressButton('Import');
 
     expect(screen.queryByRole('button', { name: BANNER_NAME })).toBeNull();

@@ -31,7 +31,7 @@ test('shows the chapters read in each work', async () => {
   expect(await screen.findByText('1 of 42')).toBeOnTheScreen();
 });
 
-test('celebrates a new level', async () => {
+test('shows the level-up banner', async () => {
   await renderWithAward({ reason: 'quizAnswer', refKey: 'attempt', count: 24 });
 
   await pressButton(/^Rune of the Day/);
@@ -39,7 +39,7 @@ test('celebrates a new level', async () => {
   expect(await screen.findByRole('heading', { name: 'Level 2 · Wanderer' })).toBeOnTheScreen();
 });
 
-test('does not celebrate while XP is hidden', async () => {
+test('shows no level-up banner while XP is hidden', async () => {
   await renderWithAward(
     { reason: 'quizAnswer', refKey: 'attempt', count: 24 },
     { isXpHidden: true },

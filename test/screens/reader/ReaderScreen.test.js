@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openHavamal, scrollReaderToRow, waitForViewability } from '../../support/reader.js';
+import { openHavamal, scrollReaderToPassage, measureReader } from '../../support/reader.js';
 import {
   openSearchResult,
   openTab,
@@ -19,7 +19,7 @@ test('awards no XP for opening a long chapter', async () => {
   await renderApp();
 
   await openHavamal(1);
-  await waitForViewability();
+  await measureReader();
 
   await expectTotalXp(0);
 });
@@ -28,7 +28,7 @@ test('awards no XP for jumping to the last stanza', async () => {
   await renderApp();
 
   await openHavamal(79);
-  await waitForViewability();
+  await measureReader();
 
   await expectTotalXp(0);
 });
@@ -36,10 +36,11 @@ test('awards no XP for jumping to the last stanza', async () => {
 test('awards 10 XP once for scrolling to the end twice', async () => {
   await renderApp();
   await openHavamal(80);
+  await measureReader();
 
-  await scrollReaderToRow(17);
-  await scrollReaderToRow(0);
-  await scrollReaderToRow(17);
+  await scrollReaderToPassage(17);
+  await scrollReaderToPassage(0);
+  await scrollReaderToPassage(17);
 
   await expectTotalXp(10);
 });
@@ -47,7 +48,8 @@ test('awards 10 XP once for scrolling to the end twice', async () => {
 test('offers the scrolled-to stanza after a relaunch', async () => {
   const services = await renderApp();
   await openHavamal(80);
-  await scrollReaderToRow(5);
+  await measureReader();
+  await scrollReaderToPassage(5);
   screen.unmount();
 
   await renderApp(services);
@@ -109,4 +111,20 @@ test('previews the entry of a tapped name', async () => {
   await pressControl('link', 'Jörð');
 
   expect(await screen.findByRole('heading', { name: /^Jörð/ })).toBeOnTheScreen();
+});
+
+test('keeps the reading position after a look at the stanza of the day', async () => {
+  await renderApp();
+  await openHavamal(19);
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton(/^Stanza of the day/);
+  await measureReader();
+  await pressButton('Back');
+  await openTab('Library');
+
+  expect(
+    await screen.findByRole('button', { name: 'Continue reading, Hávamál 19' }),
+  ).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ function getSpokenPassage() {
   return screen.getByRole('button', { selected: true });
 }
 
-test('moves the highlight on when a stanza ends', async () => {
+test('highlights the next stanza when a stanza ends', async () => {
   const speech = await listenFromStanza(2);
 
   await finishUtterance(speech);
@@ -29,7 +29,7 @@ test('moves the highlight on when a stanza ends', async () => {
   expect(getSpokenPassage()).toHaveAccessibleName(/^Stanza 3\./);
 });
 
-test('re-renders only the two passages involved when speech moves on', async () => {
+test('re-renders only the two passages involved when the speech index changes', async () => {
   const speech = await listenFromStanza(2);
   const listRowProps = () =>
     screen.getAllByRole('button', { name: /^Stanza [1-6]\./ }).map((row) => row.props);
@@ -99,4 +99,13 @@ test('counts a chapter as read when it is heard to the end after a pause', async
   await finishUtterance(speech);
 
   expect(await screen.findByText('Chapter read · +10 XP')).toBeOnTheScreen();
+});
+
+test('keeps the screen awake while it speaks', async () => {
+  const { keepAwake } = await renderApp();
+  await openHavamal(1);
+
+  await pressButton('Listen');
+
+  expect(keepAwake.isActive).toBe(true);
 });

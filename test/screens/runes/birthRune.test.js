@@ -41,6 +41,6 @@ test('starts a date dialog on the year and ends it at today', async () => {
   await pressButton(/^Date of birth/);
 
   expect(datePicker.openDialog).toHaveBeenCalledWith(
-    expect.objectContaining({ startsOnYear: true, maximumDate: '2027-01-11' }),
+    expect.objectContaining({ shouldStartOnYear: true, maximumDate: '2027-01-11' }),
   );
 });

@@ -53,6 +53,7 @@ test.each([
   ['null', 'null', /not a Runestead export/],
   ['UTF-16', Buffer.from(BACKUP_TEXT, 'utf16le').toString(), /not UTF-8/],
   ['Latin-1', Buffer.from(BACKUP_TEXT, 'latin1').toString(), /not UTF-8/],
+  ['a changed encodingCheck', buildBackupText({ encodingCheck: '\ufffd?' }), /not UTF-8/],
   ['a missing section', buildBackupText({ events: undefined }), /“events” part is missing/],
   ['a missing version', buildBackupText({ version: undefined }), /“version” part is missing/],
   ['a null record', buildBackupText({ notes: [BACKUP.notes[0], null] }), /“id” of journal entry 2/],

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { BACKUP_BATCH_SIZE } from '../../../src/constants/backup.js';
+import { MAX_EVENT_NOTE_LENGTH, MAX_EVENT_TITLE_LENGTH } from '../../../src/constants/calendar.js';
 import { ELDER_FUTHARK } from '../../../src/constants/elderFuthark.js';
 import { BACKUP_SECTIONS } from '../../../src/utils/backup/backupSections.js';
 import { buildBackupFile } from '../../../src/utils/backup/buildBackupFile.js';
@@ -15,13 +16,13 @@ import { getNote, insertNote, updateNote } from '../../../src/utils/database/not
 import { saveUserEvent } from '../../../src/utils/database/userEventRepository.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { createFakeDatabases } from '../../fakes/databases.js';
+import { silenceWarnings } from '../../support/failures.js';
 import {
   BACKUP_TEXT,
   buildBackupText,
   buildNote,
   dumpTables,
-  openFilledDatabase,
-  silenceWarnings,
+  openSeededDatabase,
 } from '../../support/personalData.js';
 
 const BACKUP = JSON.parse(BACKUP_TEXT);
@@ -42,7 +43,7 @@ const FRAGMENTS = [
   '007',
 ];
 
-const arbitraryText = (maxLength) =>
+const buildTextArbitrary = (maxLength) =>
   fc
     .string({
       minLength: 1,
@@ -58,9 +59,9 @@ const arbitraryTime = fc.date({
   noInvalidDate: true,
 });
 const arbitraryItem = fc.record({
-  title: arbitraryText(120),
-  body: arbitraryText(50_000),
-  tags: fc.uniqueArray(arbitraryText(30), { maxLength: 4 }),
+  title: buildTextArbitrary(MAX_EVENT_TITLE_LENGTH),
+  body: buildTextArbitrary(MAX_EVENT_NOTE_LENGTH),
+  tags: fc.uniqueArray(buildTextArbitrary(30), { maxLength: 4 }),
   runes: fc.shuffledSubarray(ELDER_FUTHARK, { minLength: 2, maxLength: 5 }),
   isFlagSet: fc.boolean(),
   time: arbitraryTime,
@@ -86,8 +87,8 @@ async function storeItem(userDatabase, id, { title, body, tags, runes, isFlagSet
   await addFavourite(userDatabase, { ...target, createdAt });
 }
 
-async function createFilledRuntime(backupText) {
-  const { connection } = await openFilledDatabase(backupText);
+async function createSeededRuntime(backupText) {
+  const { connection } = await openSeededDatabase(backupText);
   return createRuntime(createFakeServices({ databases: createFakeDatabases(connection) }));
 }
 
@@ -103,7 +104,7 @@ function exportData(userDatabase, options) {
 test('export, erase and import restore any data exactly', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(arbitraryItem, { maxLength: 5 }), async (items) => {
-      const runtime = await createFilledRuntime();
+      const runtime = await createSeededRuntime();
       const { userDatabase } = runtime;
       for (const [index, item] of items.entries()) {
         await storeItem(userDatabase, `item-${index}`, item);
@@ -121,13 +122,13 @@ test('export, erase and import restore any data exactly', async () => {
 
 describe('export', () => {
   test('writes the fixture of the current version byte for byte', async () => {
-    const { userDatabase } = await openFilledDatabase();
+    const { userDatabase } = await openSeededDatabase();
 
     expect((await exportData(userDatabase)).text).toBe(BACKUP_TEXT);
   });
 
   test('covers every table but the astro_date cache', async () => {
-    const { connection } = await openFilledDatabase();
+    const { connection } = await openSeededDatabase();
     const exportedTables = Object.values(BACKUP_SECTIONS).map((section) => section.table);
 
     expect([...exportedTables, 'astro_date'].sort()).toEqual(
@@ -139,13 +140,13 @@ describe('export', () => {
     const notes = Array.from({ length: BACKUP_BATCH_SIZE * 2 + 1 }, (_, index) =>
       buildNote({ id: `${index}` }),
     );
-    const { userDatabase } = await openFilledDatabase(buildBackupText({ notes }));
+    const { userDatabase } = await openSeededDatabase(buildBackupText({ notes }));
 
     expect(parseBackup((await exportData(userDatabase)).text).notes).toEqual(notes);
   });
 
   test('leaves out and counts a record that an import would refuse', async () => {
-    const { connection, userDatabase } = await openFilledDatabase();
+    const { connection, userDatabase } = await openSeededDatabase();
     await connection.execAsync("UPDATE note SET tags = '[' WHERE id = 'note-1'");
 
     const { text, omittedCount } = await exportData(userDatabase);
@@ -155,7 +156,7 @@ describe('export', () => {
   });
 
   test('refuses to write one byte more than an import accepts', async () => {
-    const { userDatabase } = await openFilledDatabase();
+    const { userDatabase } = await openSeededDatabase();
 
     await expect(
       exportData(userDatabase, { maxBytes: Buffer.byteLength(BACKUP_TEXT) - 1 }),
@@ -165,7 +166,7 @@ describe('export', () => {
   });
 
   test('writes the journal as Markdown, oldest note first', async () => {
-    const { userDatabase } = await openFilledDatabase(
+    const { userDatabase } = await openSeededDatabase(
       buildBackupText({ notes: [...BACKUP.notes].reverse() }),
     );
 
@@ -187,7 +188,7 @@ describe('export', () => {
 
 describe('merge', () => {
   test('changes nothing the second time', async () => {
-    const { userDatabase } = await openFilledDatabase();
+    const { userDatabase } = await openSeededDatabase();
     const tables = await dumpTables(userDatabase);
 
     await mergeBackup(userDatabase, parseBackup(BACKUP_TEXT));
@@ -199,7 +200,7 @@ describe('merge', () => {
     ['later', '2027-03-01'],
     ['after the clock was set back', '2020-01-01'],
   ])('keeps a local note that was edited %s', async (_name, editDate) => {
-    const { connection, userDatabase } = await openFilledDatabase();
+    const { connection, userDatabase } = await openSeededDatabase();
     await updateNote(connection, { ...BACKUP.notes[0], body: 'Local edit' }, new Date(editDate));
 
     await mergeBackup(userDatabase, parseBackup(BACKUP_TEXT));
@@ -208,7 +209,7 @@ describe('merge', () => {
   });
 
   test('previews and applies a newer note, an unchanged one and a new one', async () => {
-    const { userDatabase } = await openFilledDatabase();
+    const { userDatabase } = await openSeededDatabase();
     const newerNote = { ...BACKUP.notes[0], body: 'Newer', updatedAt: '2027-03-01T00:00:00.000Z' };
     const backup = parseBackup(
       buildBackupText({ notes: [newerNote, BACKUP.notes[1], buildNote({})] }),
@@ -221,7 +222,7 @@ describe('merge', () => {
       sectionName: 'notes',
       addedCount: 1,
       updatedCount: 1,
-      keptCount: 1,
+      unchangedCount: 1,
     });
     expect(await getNote(userDatabase, 'note-1')).toMatchObject({ body: 'Newer' });
   });
@@ -232,7 +233,7 @@ describe('erase', () => {
 
   test('leaves no row, and no erased text in the file’s bytes', async () => {
     const notes = [buildNote({ title: 'secret', tags: ['secret'], body: 'secret '.repeat(5000) })];
-    const runtime = await createFilledRuntime(buildBackupText({ notes }));
+    const runtime = await createSeededRuntime(buildBackupText({ notes }));
     const { userConnection } = runtime.services.databases;
     const readFile = async () =>
       Buffer.from(await userConnection.serializeAsync()).toString('latin1');
@@ -244,8 +245,16 @@ describe('erase', () => {
     expect(Object.values(await dumpTables(userConnection)).flat()).toEqual([]);
   });
 
+  test('removes delivered reminders, which show the titles of events', async () => {
+    const runtime = await createSeededRuntime();
+
+    await eraseAllData(runtime);
+
+    expect(runtime.services.notifications.dismissAll).toHaveBeenCalled();
+  });
+
   test('attempts the remaining steps after one fails, and says that it is incomplete', async () => {
-    const runtime = await createFilledRuntime();
+    const runtime = await createSeededRuntime();
     const { notifications, files } = runtime.services;
     notifications.cancelAll.mockRejectedValueOnce(new Error('notifications are unavailable'));
 

@@ -74,3 +74,11 @@ test('describes the southern rule in the southern hemisphere', () => {
     '1 May every year',
   );
 });
+
+test.each([
+  [2025, '2025-07-07'],
+  [2026, '2026-07-06'],
+  [2027, '2027-07-05'],
+])('a working_day rule for 5 July %i gives %s', (year, startDate) => {
+  expect(getObservanceStart({ rule: 'working_day:07-05' }, year, {})).toEqual({ startDate });
+});

@@ -4,7 +4,7 @@ function validateEvent(fields) {
   return eventSchema.validateSync({ title: 'Supper', startDate: '2027-01-20', ...fields });
 }
 
-test('cleans spaces, decomposed letters and line ends', () => {
+test('normalises spaces, decomposed letters and line ends', () => {
   expect(
     validateEvent({ title: '  Blo\u0301t \n plans ', description: 'Ale\r\nBread\n' }),
   ).toMatchObject({ title: 'Blót plans', description: 'Ale\nBread' });

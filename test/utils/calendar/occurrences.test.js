@@ -86,7 +86,7 @@ describeInTimeZone('Europe/Oslo', () => {
     ]);
   });
 
-  test('leads a shared feast with the tradition of the chosen calendar', () => {
+  test('selects the primary event of a shared feast from the tradition of the chosen calendar', () => {
     expect(listIds('2027-12-22', { calendarSystem: 'celtic' })).toEqual(['alban-arthan']);
   });
 

@@ -1,6 +1,6 @@
 import { array, assert, boolean, constantFrom, integer, property, record } from 'fast-check';
 
-import { REFILL_PROMPT } from '../../../src/constants/reminders.js';
+import { RESCHEDULE_PROMPT } from '../../../src/constants/reminders.js';
 import { addDays } from '../../../src/utils/calendar/localDate.js';
 import { planReminders } from '../../../src/utils/calendar/planReminders.js';
 import { buildCalendar, buildUserEvent } from '../../support/calendarData.js';
@@ -66,7 +66,7 @@ describeInMainTimeZones(() => {
 
     expect(plan).toHaveLength(61);
     expect([plan[0].data.date, plan[59].data.date]).toEqual(['2027-01-12', '2027-03-12']);
-    expect(plan[60]).toMatchObject(REFILL_PROMPT);
+    expect(plan[60]).toMatchObject(RESCHEDULE_PROMPT);
     expect(plan[60].triggerTime).toBeGreaterThan(plan[59].triggerTime);
   });
 
@@ -105,14 +105,14 @@ test('adds no prompt when exactly 60 reminders fit', () => {
   expect(planEvents(buildDailyEvents(60))).toHaveLength(60);
 });
 
-test('says when the event is and identifies it for the tap', () => {
+test('says when the event is', () => {
   expect(planEvents([{ time: '19:00', reminderOffsetDays: 1 }])).toMatchObject([
-    {
-      title: 'Supper',
-      body: 'Tomorrow at 19:00',
-      data: { eventId: 'event-0', date: '2027-01-20' },
-    },
+    { title: 'Supper', body: 'Tomorrow at 19:00' },
   ]);
+});
+
+test('identifies the occurrence for a tap', () => {
+  expect(planEvents([{}])).toMatchObject([{ data: { eventId: 'event-0', date: '2027-01-20' } }]);
 });
 
 test.each([

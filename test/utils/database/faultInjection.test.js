@@ -7,13 +7,12 @@ import { MIGRATIONS } from '../../../src/utils/database/migrations/index.js';
 import { createNoteSession } from '../../../src/utils/journal/createNoteSession.js';
 import { createFakeClock } from '../../fakes/clock.js';
 import { openConnection } from '../../support/databases.js';
+import { injectWriteFailures, silenceWarnings } from '../../support/failures.js';
 import {
   buildBackupText,
   buildNote,
   dumpTables,
-  injectWriteFailures,
-  openFilledDatabase,
-  silenceWarnings,
+  openSeededDatabase,
 } from '../../support/personalData.js';
 
 silenceWarnings();
@@ -44,7 +43,7 @@ const NEXT_MIGRATIONS = [
   "ALTER TABLE note ADD mood TEXT; UPDATE note SET mood = 'calm';",
 ];
 
-const openFilledConnection = async () => (await openFilledDatabase()).connection;
+const openSeededConnection = async () => (await openSeededDatabase()).connection;
 
 async function captureState(connection) {
   return {
@@ -57,16 +56,16 @@ async function captureState(connection) {
 test.each([
   [
     'the first save of a note',
-    openFilledConnection,
+    openSeededConnection,
     prepareSave(buildNote({ id: 'new', isNew: true })),
   ],
-  ['a later save', openFilledConnection, prepareSave(buildNote({ id: 'note-1' }))],
+  ['a later save', openSeededConnection, prepareSave(buildNote({ id: 'note-1' }))],
   [
     'an import',
-    openFilledConnection,
+    openSeededConnection,
     (connection) => () => mergeBackup(createUserDatabase(connection), BACKUP),
   ],
-  ['an erase', openFilledConnection, (connection) => () => deleteAllRows(connection)],
+  ['an erase', openSeededConnection, (connection) => () => deleteAllRows(connection)],
   [
     'the first migration',
     openConnection,
@@ -74,7 +73,7 @@ test.each([
   ],
   [
     'a later migration',
-    openFilledConnection,
+    openSeededConnection,
     (connection) => () => migrateUserDatabase(connection, NEXT_MIGRATIONS),
   ],
 ])(

@@ -4,7 +4,11 @@ import {
   searchNotes,
   updateNote,
 } from '../../../src/utils/database/noteRepository.js';
-import { buildNote, createDatabasesWithNotes } from '../../support/personalData.js';
+import {
+  buildNote,
+  createDatabasesWithNotes,
+  openSeededDatabase,
+} from '../../support/personalData.js';
 
 async function openNotes(notes) {
   return (await createDatabasesWithNotes(notes)).userConnection;
@@ -63,4 +67,13 @@ test('reads a page from the creation index without sorting the table', async () 
 
   expect(plan).toContain('note_by_creation');
   expect(plan).not.toContain('TEMP B-TREE');
+});
+
+test('lists a note whose stored tags are corrupt', async () => {
+  const { userDatabase, connection } = await openSeededDatabase();
+  await connection.execAsync(`UPDATE note SET tags = '["cut' WHERE id = 'note-1'`);
+
+  const notes = await listNotes(userDatabase, { limit: 10 });
+
+  expect(notes).toContainEqual(expect.objectContaining({ id: 'note-1', tags: [] }));
 });

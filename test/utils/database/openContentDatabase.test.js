@@ -25,3 +25,11 @@ test('opens the content read-only', async () => {
 
   await expect(database.execAsync('DELETE FROM passage')).rejects.toThrow('readonly');
 });
+
+test('deletes the content of earlier versions', async () => {
+  const deleteOutdatedContent = jest.fn(async () => {});
+
+  await openContentDatabase({ ...createFakeDatabases(), deleteOutdatedContent });
+
+  expect(deleteOutdatedContent).toHaveBeenCalledTimes(1);
+});

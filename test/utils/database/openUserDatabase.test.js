@@ -6,7 +6,7 @@ import { MIGRATIONS } from '../../../src/utils/database/migrations/index.js';
 import { openUserDatabase } from '../../../src/utils/database/openUserDatabase.js';
 import { createFakeDatabases } from '../../fakes/databases.js';
 import { openConnection, openDatabaseFile } from '../../support/databases.js';
-import { dumpTables, openFilledDatabase } from '../../support/personalData.js';
+import { dumpTables, openSeededDatabase } from '../../support/personalData.js';
 
 const FIXTURE_PATH = 'test/fixtures/user-v1.db';
 
@@ -17,7 +17,7 @@ test.each(MIGRATIONS.map((_sql, index) => index + 1))(
   'opens the fixture of version %i with the current schema and every record',
   async (version) => {
     const fixtureConnection = openDatabaseFile(`test/fixtures/user-v${version}.db`);
-    const { connection } = await openFilledDatabase();
+    const { connection } = await openSeededDatabase();
 
     const { userDatabase } = await openUserDatabase(createFakeDatabases(fixtureConnection));
 
@@ -53,14 +53,14 @@ test.each([
   ['an overwritten header', (bytes) => bytes.fill(7, 0, 100)],
   ['an overwritten page', (bytes) => bytes.fill(7, bytes.length - 1024)],
   ['a truncated file', (bytes) => bytes.slice(0, bytes.length / 2)],
-])('continues in memory on %s', async (_name, damageBytes) => {
-  const connection = openConnection(damageBytes(globalThis.readDatabaseBytes(FIXTURE_PATH)));
+])('continues in memory on %s', async (_name, corruptBytes) => {
+  const connection = openConnection(corruptBytes(globalThis.readDatabaseBytes(FIXTURE_PATH)));
 
-  const { userDatabase, isUserDatabaseDamaged } = await openUserDatabase(
+  const { userDatabase, isUserDatabaseCorrupt } = await openUserDatabase(
     createFakeDatabases(connection),
   );
 
-  expect(isUserDatabaseDamaged).toBe(true);
+  expect(isUserDatabaseCorrupt).toBe(true);
   expect(await userDatabase.getAllAsync('SELECT * FROM note')).toEqual([]);
 });
 

@@ -67,3 +67,26 @@ test('reports the attempt count and best score of each topic', async () => {
     { topic: 'mixed', attemptCount: 1, bestCount: 0 },
   ]);
 });
+
+test('repeats no question over ten saved attempts', async () => {
+  const userDatabase = await openEmptyUserDatabase();
+  const runtime = {
+    contentDatabase: getContentDatabase(),
+    userDatabase,
+    services: { random: createFakeRandom() },
+  };
+  const askedIds = new Set();
+
+  for (let attemptIndex = 0; attemptIndex < 10; attemptIndex += 1) {
+    const { id, questions } = await createQuizAttempt(runtime, 'realms');
+    const questionIds = questions.map((question) => question.id);
+    questionIds.forEach((questionId) => askedIds.add(questionId));
+    await saveQuizAttempt(
+      userDatabase,
+      { id, topic: 'realms', questionIds, correctCount: 0 },
+      new Date(2027, 0, attemptIndex + 1),
+    );
+  }
+
+  expect(askedIds.size).toBe(100);
+});

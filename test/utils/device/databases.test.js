@@ -19,7 +19,7 @@ test('installs and opens the content under a name that has its hash', async () =
     CONTENT_NAME,
     expect.objectContaining({ forceOverwrite: false }),
   );
-  expect(openDatabaseAsync).toHaveBeenCalledWith(CONTENT_NAME);
+  expect(openDatabaseAsync).toHaveBeenCalledWith(CONTENT_NAME, { useNewConnection: true });
 });
 
 test('deletes earlier content and keeps the user’s files', async () => {

@@ -33,3 +33,13 @@ test.each([
 
   expect(onChange).toHaveBeenCalledWith(expected);
 });
+
+test('allows dates before 1970 when there is a maximumDate', () => {
+  const { minimumDate } = openPicker({
+    mode: 'date',
+    value: '1990-07-05',
+    maximumDate: '2027-01-11',
+  });
+
+  expect(minimumDate).toEqual(new Date(1900, 0, 1));
+});

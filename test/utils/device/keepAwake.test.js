@@ -8,9 +8,9 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 test('deactivates the tag that it activated', async () => {
-  await keepAwake.activate();
-  await keepAwake.deactivate();
+  await keepAwake.activate('speech');
+  await keepAwake.deactivate('speech');
 
-  expect(activateKeepAwakeAsync).toHaveBeenCalledWith(expect.any(String));
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('speech');
   expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
 });

@@ -7,6 +7,8 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  cancelScheduledNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(() => null),
   getPermissionsAsync: jest.fn(),
@@ -40,7 +42,11 @@ test.each([
     'undetermined',
     { status: 'undetermined', granted: false, canAskAgain: true },
   ],
-  ['refused for good', 'denied', { status: 'denied', granted: false, canAskAgain: false }],
+  [
+    'denied with canAskAgain false',
+    'denied',
+    { status: 'denied', granted: false, canAskAgain: false },
+  ],
   [
     'Android 13 before asking',
     'undetermined',
@@ -74,7 +80,7 @@ test('schedules with a typed date trigger', async () => {
 
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'yule/2027-12-22',
-    content: { ...content, sound: true },
+    content: { ...content, data: { eventId: 'yule', triggerTime: 1_829_462_400_000 }, sound: true },
     trigger: { type: 'date', date: 1_829_462_400_000, channelId: 'reminders' },
   });
 });
@@ -90,4 +96,23 @@ test('reports the launching tap once, even if it also arrives as an event, and t
 
   expect(listener.mock.calls).toEqual([[{ eventId: 'yule' }], [{ eventId: 'imbolc' }]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('keeps a due reminder that Android has not yet delivered', async () => {
+  const buildRequest = (identifier, minutesFromNow) => ({
+    identifier,
+    content: { data: { triggerTime: Date.now() + minutesFromNow * 60_000 } },
+  });
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+    buildRequest('expired', -600),
+    buildRequest('due', -5),
+    buildRequest('upcoming', 5),
+  ]);
+
+  await notifications.cancelUpcoming();
+
+  expect(Notifications.cancelScheduledNotificationAsync.mock.calls).toEqual([
+    ['expired'],
+    ['upcoming'],
+  ]);
 });

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { speech } from '../../../src/utils/device/speech.js';
 
@@ -20,13 +21,13 @@ test('rejects on an engine error', async () => {
   await expect(speech.speak('Hail', { rate: 1 })).rejects.toThrow('engine');
 });
 
-test('passes the rate and a language without a region', () => {
+test('passes the platform’s rate and a language without a region', () => {
   Speech.speak.mockReset();
 
   speech.speak('Hail', { rate: 1.5 });
 
   expect(Speech.speak).toHaveBeenCalledWith(
     'Hail',
-    expect.objectContaining({ language: 'en', rate: 1.5 }),
+    expect.objectContaining({ language: 'en', rate: Platform.select({ ios: 1.1, android: 1.5 }) }),
   );
 });

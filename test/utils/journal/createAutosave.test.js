@@ -3,7 +3,7 @@ import { createAutosave } from '../../../src/utils/journal/createAutosave.js';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('is never more than two seconds behind continuous typing', async () => {
+test('is never more than one second behind continuous typing', async () => {
   let storedTime = 0;
   const autosave = createAutosave(async (typingTime) => {
     storedTime = typingTime;
@@ -12,7 +12,7 @@ test('is never more than two seconds behind continuous typing', async () => {
   for (let typingTime = 0; typingTime < 10_000; typingTime += 100) {
     autosave.schedule(typingTime);
     await jest.advanceTimersByTimeAsync(100);
-    expect(typingTime - storedTime).toBeLessThanOrEqual(2000);
+    expect(typingTime - storedTime).toBeLessThanOrEqual(1000);
   }
 });
 

@@ -3,12 +3,13 @@ import { getNote } from '../../../src/utils/database/noteRepository.js';
 import { createNoteSession } from '../../../src/utils/journal/createNoteSession.js';
 import { buildNoteDraft } from '../../../src/utils/journal/noteDraft.js';
 import { createFakeClock } from '../../fakes/clock.js';
-import { injectWriteFailures, openFilledDatabase } from '../../support/personalData.js';
+import { injectWriteFailures } from '../../support/failures.js';
+import { openSeededDatabase } from '../../support/personalData.js';
 
 const FIELDS = { title: 'Yule', body: 'Candles', tags: [] };
 
 async function startSession() {
-  const { connection, userDatabase } = await openFilledDatabase();
+  const { connection, userDatabase } = await openSeededDatabase();
   const clock = createFakeClock();
   const note = buildNoteDraft({ id: 'draft', currentTime: clock.getCurrentTime() });
   const session = createNoteSession({ userDatabase, clock, note });
@@ -48,7 +49,7 @@ test('keeps the pending change when the deletion fails', async () => {
   expect(await getNote(userDatabase, 'draft')).toMatchObject(FIELDS);
 });
 
-test('removes a new note whose text is all taken out again', async () => {
+test('removes a new note whose text is cleared', async () => {
   const { userDatabase, session } = await startSession();
   await session.flush();
 

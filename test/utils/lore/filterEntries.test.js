@@ -21,7 +21,7 @@ test.each(Object.keys(ENTRY_SECTIONS))('puts every entry of %s under one heading
   expect(groups.flatMap((group) => group.items)).toHaveLength(entries.length);
 });
 
-test('files Á under A, and Þ, Æ and Ö last', () => {
+test('groups Á with A, and Þ, Æ and Ö last', () => {
   const names = ['Ölvir', 'Æsa', 'Þóra', 'Ása', 'Yngvi'].map((title) => ({ title }));
 
   const groups = groupEntries(names, ENTRY_SECTIONS.names.facets[1]);
@@ -29,7 +29,7 @@ test('files Á under A, and Þ, Æ and Ö last', () => {
   expect(groups.map((group) => group.label)).toEqual(['A', 'Y', 'Þ', 'Æ', 'Ö']);
 });
 
-test('leaves some entries for every combination of chips', async () => {
+test('returns at least one entry for every combination of chips', async () => {
   const entries = await listSection('gods');
   const { facets } = ENTRY_SECTIONS.gods;
   const selections = record(

@@ -81,3 +81,13 @@ test('keeps a capital stem before the ending, and never ends in three s’s', ()
     { numRuns: 1000 },
   );
 });
+
+test.each([
+  ['Sigurdur', 'father', 'Sigurdarson'],
+  ['Erlendur', 'father', 'Erlendsson'],
+  ['Thorfinn', 'father', 'Thorfinnsson'],
+  ['Signy', 'mother', 'Signyjarson'],
+  ['Alda', 'mother', 'Ölduson'],
+])('inflects the unaccented spelling %s (%s) as %s', (parentName, parentType, expected) => {
+  expect(buildPatronymic({ parentName, parentType, childType: 'son' })).toBe(expected);
+});

@@ -1,7 +1,10 @@
 import * as fc from 'fast-check';
 
-import { limitText, toggleDigraph } from '../../../src/utils/runes/editTranslatorText.js';
-import { splitCharacters } from '../../../src/utils/runes/splitCharacters.js';
+import {
+  truncateTranslatorEdit,
+  toggleDigraph,
+} from '../../../src/utils/runes/editTranslatorText.js';
+import { splitCharacters } from '../../../src/utils/text/splitCharacters.js';
 
 const CHARACTERS = ['a', ' ', 'o\u0308', '😀', '👍🏽', '👨‍👩‍👧', '🇮🇸', 'कि', 't\u200c'];
 const characterArbitrary = fc.constantFrom(...CHARACTERS);
@@ -9,7 +12,9 @@ const characterArbitrary = fc.constantFrom(...CHARACTERS);
 test('cuts a paste after 500 whole characters', () => {
   fc.assert(
     fc.property(fc.array(characterArbitrary, { minLength: 495, maxLength: 600 }), (characters) => {
-      expect(limitText('', characters.join(''))).toBe(characters.slice(0, 500).join(''));
+      expect(truncateTranslatorEdit('', characters.join(''))).toBe(
+        characters.slice(0, 500).join(''),
+      );
     }),
   );
 });
@@ -17,13 +22,13 @@ test('cuts a paste after 500 whole characters', () => {
 test('shortens an insertion and keeps the text after it', () => {
   const ending = 'z'.repeat(497);
 
-  expect(limitText(`a${ending}`, `a12345${ending}`)).toBe(`a12${ending}`);
+  expect(truncateTranslatorEdit(`a${ending}`, `a12345${ending}`)).toBe(`a12${ending}`);
 });
 
 test('blocks typing at the end of a full text', () => {
   const fullText = 'ab'.repeat(250);
 
-  expect(limitText(fullText, `${fullText}b`)).toBe(fullText);
+  expect(truncateTranslatorEdit(fullText, `${fullText}b`)).toBe(fullText);
 });
 
 test('splits any text without losing a code unit', () => {

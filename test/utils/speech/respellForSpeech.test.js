@@ -6,6 +6,8 @@ test.each([
   ['Heimdallr', 'Heimdal'],
   ['Mjölnir', 'Myolnir'],
   ['Jörmungandr', 'Yormungand'],
+  ['Bjarni', 'Byarni'],
+  ['Hrungnir', 'Rungnir'],
   ['Gunnarr', 'Gunnar'],
 ])('speaks %s as %s', (text, expected) => {
   expect(respellForSpeech(text)).toBe(expected);

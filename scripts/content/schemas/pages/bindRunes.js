@@ -32,5 +32,8 @@ function compileFormula(formula) {
 }
 
 export function compilePage({ history, formulas }, context) {
-  return { historyParagraphs: compileProse(history, context).paragraphs, formulas: formulas.map(compileFormula) };
+  return {
+    historyParagraphs: compileProse(history, context).paragraphs,
+    formulas: formulas.map(compileFormula),
+  };
 }

@@ -1,11 +1,20 @@
 import { array } from 'yup';
 
 import { CALENDAR_SYSTEMS } from '../../../../src/constants/settings.js';
-import { ANGLO_SAXON_MONTHS, COLIGNY_MONTHS, ICELANDIC_MONTHS } from '../../../../src/constants/traditionalMonths.js';
+import {
+  ANGLO_SAXON_MONTHS,
+  COLIGNY_MONTHS,
+  ICELANDIC_MONTHS,
+} from '../../../../src/constants/traditionalMonths.js';
 import { defineRecord, provenanceField, requiredText, textList } from '../fields.js';
 
 function defineSystem(monthNames) {
-  const monthSchema = defineRecord({ name: requiredText.oneOf(monthNames), meaning: requiredText, emblem: requiredText, description: requiredText });
+  const monthSchema = defineRecord({
+    name: requiredText.oneOf(monthNames),
+    meaning: requiredText,
+    emblem: requiredText,
+    description: requiredText,
+  });
   return defineRecord({
     title: requiredText,
     provenance: provenanceField,

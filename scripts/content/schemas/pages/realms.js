@@ -11,7 +11,9 @@ export const schema = defineRecord({
   treeTitle: requiredText,
   caption: requiredText,
   provenance: provenanceField,
-  realms: array(defineRecord({ entryId: idField, x: coordinateField, y: coordinateField })).required().length(9),
+  realms: array(defineRecord({ entryId: idField, x: coordinateField, y: coordinateField }))
+    .required()
+    .length(9),
 });
 
 export function compilePage({ treeEntryId, realms, ...fields }, { resolver, location }) {
@@ -19,7 +21,11 @@ export function compilePage({ treeEntryId, realms, ...fields }, { resolver, loca
   return {
     ...fields,
     tree: resolver.resolveEntry(treeEntryId, location),
-    realms: realms.map(({ entryId, x, y }) => ({ ...resolver.resolveEntry(entryId, location), x, y })),
+    realms: realms.map(({ entryId, x, y }) => ({
+      ...resolver.resolveEntry(entryId, location),
+      x,
+      y,
+    })),
     paths: buildYggdrasilPaths(),
   };
 }

@@ -27,7 +27,12 @@ export const schema = defineRecord({
     caption: string(),
   }),
   // A row lists runes by id, without the script's prefix.
-  chart: defineSection({ elder: textList, younger: textList, anglosaxon: textList, note: string() }),
+  chart: defineSection({
+    elder: textList,
+    younger: textList,
+    anglosaxon: textList,
+    note: string(),
+  }),
   inscriptions: defineSection({
     ...illustrationFields,
     origin: requiredText,

@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText.js';
 import { Icon } from '../../../components/Icon.js';
-import { useOpenOccurrence } from '../../../components/OccurrenceCard.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/theme.js';
 import { formatLocalDate } from '../../../utils/calendar/localDate.js';
 import { isUserEvent } from '../../../utils/calendar/occurrences.js';
 import { getPage } from '../../../utils/database/assetRepository.js';
+import { useOpenOccurrence } from '../../../utils/hooks/useOpenOccurrence.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
 import { MonthLore } from '../MonthLore.js';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { EmptyDayCard } from './EmptyDayCard.js';
 import { AppText } from '../../../components/AppText.js';
 import { MoonIcon } from '../../../components/artwork/MoonIcon.js';
 import { OccurrenceCard } from '../../../components/OccurrenceCard.js';
@@ -10,15 +11,14 @@ import {
   describeFeastDay,
   formatTraditionalDate,
   getTraditionLabel,
-  joinDetails,
 } from '../../../utils/calendar/describeOccurrence.js';
 import { getMoonPhase } from '../../../utils/calendar/getMoonPhase.js';
 import { formatLocalDate, getWeekdayIndex } from '../../../utils/calendar/localDate.js';
 import { getOccurrenceKey } from '../../../utils/calendar/occurrences.js';
+import { joinDetails } from '../../../utils/text/joinDetails.js';
 import { ReminderBell } from '../reminders/ReminderBell.js';
-import { EmptyDayCard } from './EmptyDayCard.js';
 
-function listDetails(occurrence, localDate) {
+function listOccurrenceDetails(occurrence, localDate) {
   const { event } = occurrence;
   return [
     getTraditionLabel(event),
@@ -51,7 +51,7 @@ export function SelectedDay({ day }) {
         <OccurrenceCard
           key={getOccurrenceKey(occurrence)}
           occurrence={occurrence}
-          details={listDetails(occurrence, localDate)}
+          details={listOccurrenceDetails(occurrence, localDate)}
           action={<ReminderBell occurrence={occurrence} />}
         />
       ))}

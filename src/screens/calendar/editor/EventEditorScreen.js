@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { EventForm } from './EventForm.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen } from '../../../components/Screen.js';
 import { eventSchema } from '../../../utils/calendar/eventSchema.js';
@@ -7,7 +8,6 @@ import { getUserEvent } from '../../../utils/database/userEventRepository.js';
 import { useLocalDate } from '../../../utils/hooks/useLocalDate.js';
 import { useUserQuery } from '../../../utils/hooks/useQuery.js';
 import { useServices } from '../../../utils/hooks/useRuntime.js';
-import { EventForm } from './EventForm.js';
 
 function NewEventEditor({ date }) {
   const { random } = useServices();

@@ -8,17 +8,14 @@ import { Screen, ScreenScrollView } from '../../../components/Screen.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { MAX_EVENT_NOTE_LENGTH, MAX_EVENT_TITLE_LENGTH } from '../../../constants/calendar.js';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme.js';
-import {
-  cleanEventNote,
-  cleanEventTitle,
-  eventSchema,
-} from '../../../utils/calendar/eventSchema.js';
+import { normalizeEventNote, eventSchema } from '../../../utils/calendar/eventSchema.js';
 import { StackedCard } from '../StackedCard.js';
 import { DiscardGuard } from './DiscardGuard.js';
 import { EventDateFields } from './EventDateFields.js';
 import { EventReminderFields } from './EventReminderFields.js';
 import { EventTextField } from './EventTextField.js';
 import { useEventActions } from './useEventActions.js';
+import { normalizeSingleLine } from '../../../utils/text/normalizeSingleLine.js';
 
 const RESOLVER = yupResolver(eventSchema);
 
@@ -44,7 +41,7 @@ export function EventForm({ event, isNew = false }) {
           autoFocus={isNew}
           returnKeyType="done"
           limit={MAX_EVENT_TITLE_LENGTH}
-          cleanText={cleanEventTitle}
+          normalizeText={normalizeSingleLine}
         />
         <EventDateFields control={control} />
         <StackedCard>
@@ -65,7 +62,7 @@ export function EventForm({ event, isNew = false }) {
           placeholder="What to bring, who is coming"
           inputStyle={styles.noteInput}
           limit={MAX_EVENT_NOTE_LENGTH}
-          cleanText={cleanEventNote}
+          normalizeText={normalizeEventNote}
         />
         {!isNew && (
           <DeleteButton

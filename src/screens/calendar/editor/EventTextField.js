@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 
 import { TextField } from '../../../components/TextField.js';
-import { countCharacters } from '../../../utils/calendar/eventSchema.js';
+import { countCodePoints } from '../../../utils/text/countCodePoints.js';
 
-/** The input has no maxLength, which would cut pasted text without a word. cleanText gives the text that is stored. */
-export function EventTextField({ control, name, limit, cleanText, ...textFieldProps }) {
+/** The input has no maxLength, which would truncate pasted text without a message. normalizeText gives the text that is stored. */
+export function EventTextField({ control, name, limit, normalizeText, ...textFieldProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -13,7 +13,7 @@ export function EventTextField({ control, name, limit, cleanText, ...textFieldPr
     <TextField
       ref={ref}
       value={value}
-      counter={`${countCharacters(cleanText(value))} / ${limit}`}
+      counter={`${countCodePoints(normalizeText(value))} / ${limit}`}
       error={fieldState.error?.message}
       onChangeText={onChange}
       onBlur={onBlur}

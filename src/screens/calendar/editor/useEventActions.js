@@ -6,8 +6,9 @@ import { ROUTES, TABS } from '../../../constants/routes.js';
 import { getLocalDate } from '../../../utils/calendar/localDate.js';
 import { listNextOccurrences } from '../../../utils/calendar/nextOccurrences.js';
 import { deleteUserEvent, saveUserEvent } from '../../../utils/database/userEventRepository.js';
+import { useActionRunner } from '../../../utils/hooks/useActionRunner.js';
 import { useRuntime } from '../../../utils/hooks/useRuntime.js';
-import { useActionRunner, useToast } from '../../../utils/hooks/useToast.js';
+import { useToast } from '../../../utils/hooks/useToast.js';
 
 /** saveEvent(values) and deleteEvent() set isFinishedRef and close the editor if they succeed. */
 export function useEventActions(eventId, isNew) {

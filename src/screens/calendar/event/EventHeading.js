@@ -10,8 +10,8 @@ import {
   describeCountdown,
   formatDateRange,
   getTraditionLabel,
-  joinDetails,
 } from '../../../utils/calendar/describeOccurrence.js';
+import { joinDetails } from '../../../utils/text/joinDetails.js';
 
 export function EventHeading({ occurrence, today }) {
   const { event, isApproximate } = occurrence;

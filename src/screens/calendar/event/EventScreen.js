@@ -1,3 +1,7 @@
+import { EventHeading } from './EventHeading.js';
+import { EventReminderCard } from './EventReminderCard.js';
+import { ObservanceDetails } from './ObservanceDetails.js';
+import { UserEventDetails } from './UserEventDetails.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { Button } from '../../../components/Button.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -8,14 +12,12 @@ import { ROUTES } from '../../../constants/routes.js';
 import { isUserEvent } from '../../../utils/calendar/occurrences.js';
 import { loadEvent } from '../../../utils/database/calendarRepository.js';
 import { useLocalDate } from '../../../utils/hooks/useLocalDate.js';
+import { useOpenNoteEditor } from '../../../utils/hooks/useOpenNoteEditor.js';
 import { useRuntimeQuery } from '../../../utils/hooks/useQuery.js';
 import { useSetting } from '../../../utils/hooks/useSetting.js';
-import { EventHeading } from './EventHeading.js';
-import { EventReminderCard } from './EventReminderCard.js';
-import { ObservanceDetails } from './ObservanceDetails.js';
-import { UserEventDetails } from './UserEventDetails.js';
 
 export function EventScreen({ navigation, route }) {
+  const openNoteEditor = useOpenNoteEditor();
   const { eventId, date } = route.params;
   const today = useLocalDate();
   const hemisphere = useSetting('hemisphere');
@@ -52,7 +54,7 @@ export function EventScreen({ navigation, route }) {
           label="Write a note"
           icon="create-outline"
           variant="secondary"
-          onPress={() => navigation.push(ROUTES.noteEditor, { origin })}
+          onPress={() => openNoteEditor(origin)}
         />
       </ScreenScrollView>
     </Screen>

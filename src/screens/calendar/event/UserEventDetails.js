@@ -1,12 +1,13 @@
 import { AppText } from '../../../components/AppText.js';
 import { FactTable } from '../../../components/FactTable.js';
 import { OLD_NORSE_WEEKDAYS } from '../../../constants/weekdays.js';
-import { formatTraditionalDate, joinDetails } from '../../../utils/calendar/describeOccurrence.js';
+import { formatTraditionalDate } from '../../../utils/calendar/describeOccurrence.js';
 import { getMoonPhase } from '../../../utils/calendar/getMoonPhase.js';
 import { getYear } from '../../../utils/calendar/gregorianDates.js';
 import { formatLocalDate, getWeekdayIndex } from '../../../utils/calendar/localDate.js';
 import { useCalendarDay } from '../../../utils/hooks/useCalendarDay.js';
 import { useReadingStyle } from '../../../utils/hooks/useReadingStyle.js';
+import { joinDetails } from '../../../utils/text/joinDetails.js';
 
 export function UserEventDetails({ occurrence: { event, startDate } }) {
   const readingStyle = useReadingStyle();

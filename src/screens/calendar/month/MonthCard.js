@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Card } from '../../../components/Card.js';
-import { SPACING } from '../../../constants/theme.js';
-import { addMonths, getMonth } from '../../../utils/calendar/gregorianDates.js';
 import { MonthGrid } from './MonthGrid.js';
 import { MonthHeader } from './MonthHeader.js';
 import { MonthPickerSheet } from './MonthPickerSheet.js';
 import { TraditionalMonthsSheet } from './TraditionalMonthsSheet.js';
+import { Card } from '../../../components/Card.js';
+import { SPACING } from '../../../constants/theme.js';
+import { addMonths, getMonth } from '../../../utils/calendar/gregorianDates.js';
 
 const SWIPE_START_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 40;

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { DayCell } from './DayCell.js';
 import { AppText } from '../../../components/AppText.js';
 import { SPACING } from '../../../constants/theme.js';
 import { OLD_NORSE_WEEKDAYS } from '../../../constants/weekdays.js';
-import { getMonth } from '../../../utils/calendar/gregorianDates.js';
+import { getFirstDateOfMonth, getMonth } from '../../../utils/calendar/gregorianDates.js';
 import { useSetting } from '../../../utils/hooks/useSetting.js';
-import { DayCell } from './DayCell.js';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const ENTERING_ANIMATION = FadeIn.duration(180);
@@ -63,7 +63,7 @@ export function MonthGrid({
         hideExtraDays
         disableMonthChange
         testID="calendar"
-        current={`${month}-01`}
+        current={getFirstDateOfMonth(month)}
         firstDay={firstDayOfWeek}
         theme={CALENDAR_THEME}
         markedDates={markedDates}

@@ -5,8 +5,13 @@ import { Icon } from '../../../components/Icon.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { SPACING } from '../../../constants/theme.js';
-import { addMonths, isWithinCalendar } from '../../../utils/calendar/gregorianDates.js';
+import {
+  addMonths,
+  getFirstDateOfMonth,
+  isWithinCalendar,
+} from '../../../utils/calendar/gregorianDates.js';
 import { formatLocalDate } from '../../../utils/calendar/localDate.js';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement.js';
 
 const MAX_LARGE_TITLE_LENGTH = 19;
 
@@ -18,7 +23,8 @@ export function MonthHeader({
 }) {
   // A line may break between two names, but not inside one.
   const title = traditionalMonths.map(({ name }) => name.replace(' ', '\u00a0')).join('\u00a0– ');
-  const gregorianName = formatLocalDate(`${month}-01`, 'MMMM YYYY');
+  const gregorianName = formatLocalDate(getFirstDateOfMonth(month), 'MMMM YYYY');
+  useAnnouncement(gregorianName);
   return (
     <View style={styles.header}>
       <IconButton
@@ -45,7 +51,7 @@ export function MonthHeader({
         </Touchable>
         <Touchable label={`${gregorianName}, choose a month`} onPress={onJump}>
           <View style={styles.line}>
-            <AppText isCompact preset="caption" color="textSecondary" aria-live="polite">
+            <AppText isCompact preset="caption" color="textSecondary">
               {gregorianName}
             </AppText>
             <Icon name="chevron-down" size={14} color="textSecondary" />

@@ -7,8 +7,13 @@ import { IconButton } from '../../../components/IconButton.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { FIRST_CALENDAR_YEAR, LAST_CALENDAR_YEAR } from '../../../constants/calendar.js';
 import { SPACING } from '../../../constants/theme.js';
-import { buildMonth, getYear } from '../../../utils/calendar/gregorianDates.js';
+import {
+  buildMonth,
+  getFirstDateOfMonth,
+  getYear,
+} from '../../../utils/calendar/gregorianDates.js';
 import { formatLocalDate } from '../../../utils/calendar/localDate.js';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement.js';
 
 export function MonthPickerSheet({ month: currentMonth, onSelect, onClose }) {
   const [year, setYear] = useState(getYear(currentMonth));
@@ -36,12 +41,13 @@ export function MonthPickerSheet({ month: currentMonth, onSelect, onClose }) {
     onClose();
   }
 
+  useAnnouncement(String(year));
   return (
     <Sheet title="Go to a month" onClose={onClose}>
       <View style={styles.stepper}>
         {renderStepButton('Ten years earlier', 'play-back-outline', -10)}
         {renderStepButton('Previous year', 'chevron-back', -1)}
-        <AppText isCompact preset="heading" align="center" aria-live="polite" style={styles.year}>
+        <AppText isCompact preset="heading" align="center" style={styles.year}>
           {year}
         </AppText>
         {renderStepButton('Next year', 'chevron-forward', 1)}
@@ -51,8 +57,8 @@ export function MonthPickerSheet({ month: currentMonth, onSelect, onClose }) {
         {months.map((month) => (
           <View key={month} style={styles.month}>
             <Chip
-              label={formatLocalDate(`${month}-01`, 'MMM')}
-              accessibilityLabel={formatLocalDate(`${month}-01`, 'MMMM YYYY')}
+              label={formatLocalDate(getFirstDateOfMonth(month), 'MMM')}
+              accessibilityLabel={formatLocalDate(getFirstDateOfMonth(month), 'MMMM YYYY')}
               isSelected={month === currentMonth}
               onPress={() => selectMonth(month)}
             />

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText.js';
+import { useNotificationPermission } from './useNotificationPermission.js';
+import { AlertText } from '../../../components/AlertText.js';
 import { Button } from '../../../components/Button.js';
 import { Icon } from '../../../components/Icon.js';
 import { NOTIFICATIONS_OFF_MESSAGE } from '../../../constants/reminders.js';
 import { SPACING } from '../../../constants/theme.js';
-import { useNotificationPermission } from './useNotificationPermission.js';
 
 export function NotificationsOffNotice() {
   const { openSettings } = useNotificationPermission();
@@ -13,9 +13,7 @@ export function NotificationsOffNotice() {
     <>
       <View style={styles.row}>
         <Icon name="notifications-off-outline" size={20} color="danger" />
-        <AppText role="alert" color="danger" style={styles.message}>
-          {NOTIFICATIONS_OFF_MESSAGE}
-        </AppText>
+        <AlertText style={styles.message}>{NOTIFICATIONS_OFF_MESSAGE}</AlertText>
       </View>
       <Button label="Open system settings" variant="secondary" onPress={openSettings} />
     </>

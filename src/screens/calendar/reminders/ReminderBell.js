@@ -3,14 +3,18 @@ import { NOTIFICATIONS_OFF_MESSAGE } from '../../../constants/reminders.js';
 import { useToast } from '../../../utils/hooks/useToast.js';
 import { useUpdateEventPreference } from '../useUpdateEventPreference.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
+import { getTriggerTime } from '../../../utils/calendar/planReminders.js';
+import { useServices } from '../../../utils/hooks/useRuntime.js';
+import { useSetting } from '../../../utils/hooks/useSetting.js';
 
-/** The reminder switch of a card. It is on if any version of a shared feast has a reminder. */
-export function ReminderBell({ occurrence: { event, relatedEvents } }) {
+export function ReminderBell({ occurrence }) {
+  const { event } = occurrence;
+  const { clock } = useServices();
+  const notifyHour = useSetting('notifyHour');
   const { isGranted, requestPermission, openSettings } = useNotificationPermission();
   const updatePreference = useUpdateEventPreference();
   const showToast = useToast();
-  const remindedEvents = [event, ...relatedEvents].filter(({ isReminderOn }) => isReminderOn);
-  const isOn = isGranted && remindedEvents.length > 0;
+  const isOn = isGranted && event.isReminderOn;
 
   async function turnReminderOn() {
     if (!(await requestPermission())) {
@@ -20,14 +24,11 @@ export function ReminderBell({ occurrence: { event, relatedEvents } }) {
         onAction: openSettings,
       });
     } else if (await updatePreference(event, { isReminderOn: true })) {
-      showToast('Reminder on', { icon: 'notifications' });
+      const hasPassed = getTriggerTime(occurrence, notifyHour) <= clock.getCurrentTime();
+      showToast(hasPassed ? 'Reminder on, but its time for this date has passed' : 'Reminder on', {
+        icon: 'notifications',
+      });
     }
-  }
-
-  function turnRemindersOff() {
-    remindedEvents.forEach((remindedEvent) =>
-      updatePreference(remindedEvent, { isReminderOn: false }),
-    );
   }
 
   return (
@@ -38,7 +39,7 @@ export function ReminderBell({ occurrence: { event, relatedEvents } }) {
       icon={isOn ? 'notifications' : 'notifications-outline'}
       color={isOn ? 'accent' : 'textSecondary'}
       size={21}
-      onPress={isOn ? turnRemindersOff : turnReminderOn}
+      onPress={isOn ? () => updatePreference(event, { isReminderOn: false }) : turnReminderOn}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { SwitchRow } from '../../../components/SwitchRow.js';
-import { describeNextReminder } from '../../../utils/calendar/planReminders.js';
-import { useServices } from '../../../utils/hooks/useRuntime.js';
-import { useSetting } from '../../../utils/hooks/useSetting.js';
 import { NotificationsOffNotice } from './NotificationsOffNotice.js';
 import { ReminderOffsetStepper } from './ReminderOffsetStepper.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
+import { SwitchRow } from '../../../components/SwitchRow.js';
+import { describeNextReminder } from '../../../utils/calendar/describeNextReminder.js';
+import { useServices } from '../../../utils/hooks/useRuntime.js';
+import { useSetting } from '../../../utils/hooks/useSetting.js';
 
 /**
  * The reminder switch and its offset. occurrences are the event's next ones. onChange receives

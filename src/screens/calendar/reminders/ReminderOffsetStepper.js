@@ -4,15 +4,17 @@ import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { MAX_REMINDER_OFFSET_DAYS } from '../../../constants/reminders.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement.js';
 
 function describeOffset(offsetDays) {
   return ['On the day', '1 day before'][offsetDays] ?? `${offsetDays} days before`;
 }
 
 export function ReminderOffsetStepper({ offsetDays, caption, onChange }) {
+  useAnnouncement(caption);
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText preset="label">{describeOffset(offsetDays)}</AppText>
         <AppText preset="caption" color="textSecondary">
           {caption}

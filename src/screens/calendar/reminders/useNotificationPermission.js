@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { create } from 'zustand';
+import { useStore } from 'zustand';
 
-import { useServices } from '../../../utils/hooks/useRuntime.js';
-import { useActionRunner } from '../../../utils/hooks/useToast.js';
+import { useActionRunner } from '../../../utils/hooks/useActionRunner.js';
+import { useRuntime } from '../../../utils/hooks/useRuntime.js';
 
-/** permission is null until it has been read. ReminderCoordinator keeps it current. */
-export const usePermissionStore = create(() => ({ permission: null }));
-
-export async function refreshPermission(notifications) {
+export async function refreshPermission({ permissionStore, services: { notifications } }) {
   try {
-    usePermissionStore.setState({ permission: await notifications.getPermission() });
+    permissionStore.setState({ permission: await notifications.getPermission() });
   } catch (error) {
     console.warn('notifications.getPermission failed', error);
   }
@@ -17,26 +14,28 @@ export async function refreshPermission(notifications) {
 
 /** requestPermission() asks the user if the system allows it, and resolves to whether reminders can be sent. */
 export function useNotificationPermission() {
-  const { notifications } = useServices();
+  const {
+    permissionStore,
+    services: { notifications },
+  } = useRuntime();
   const runAction = useActionRunner();
-  const permission = usePermissionStore((state) => state.permission);
+  const permission = useStore(permissionStore, (state) => state.permission);
   // Android can ask again after a first refusal, and until then reports the permission as undetermined.
-  const [wasAsked, setWasAsked] = useState(false);
+  const [hasRequested, setHasRequested] = useState(false);
   const isGranted = permission === 'granted';
 
   async function requestPermission() {
     const isAnswered = await runAction(
-      async () =>
-        usePermissionStore.setState({ permission: await notifications.requestPermission() }),
+      async () => permissionStore.setState({ permission: await notifications.requestPermission() }),
       'Permission for notifications could not be requested.',
     );
-    setWasAsked(isAnswered);
-    return isAnswered && usePermissionStore.getState().permission === 'granted';
+    setHasRequested(isAnswered);
+    return isAnswered && permissionStore.getState().permission === 'granted';
   }
 
   return {
     isGranted,
-    isDenied: permission === 'denied' || (wasAsked && !isGranted),
+    isDenied: permission === 'denied' || (hasRequested && !isGranted),
     requestPermission,
     openSettings: () =>
       runAction(notifications.openSettings, 'The system settings could not be opened.'),

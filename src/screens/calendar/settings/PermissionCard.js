@@ -1,7 +1,7 @@
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
+import { useActionRunner } from '../../../utils/hooks/useActionRunner.js';
 import { useServices } from '../../../utils/hooks/useRuntime.js';
-import { useActionRunner } from '../../../utils/hooks/useToast.js';
 import { NotificationsOffNotice } from '../reminders/NotificationsOffNotice.js';
 import { useNotificationPermission } from '../reminders/useNotificationPermission.js';
 import { StackedCard } from '../StackedCard.js';

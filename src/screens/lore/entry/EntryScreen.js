@@ -1,5 +1,8 @@
 import { useState } from 'react';
 
+import { EntryReferences } from './EntryReferences.js';
+import { LoreArticle } from './LoreArticle.js';
+import { NameArticle } from './NameArticle.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { FavouriteButton } from '../../../components/FavouriteButton.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
@@ -9,9 +12,6 @@ import { getEntry } from '../../../utils/database/entryRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { listSpokenTexts } from '../../../utils/lore/describeEntry.js';
 import { PracticeArticle } from '../practice/PracticeArticle.js';
-import { EntryReferences } from './EntryReferences.js';
-import { LoreArticle } from './LoreArticle.js';
-import { NameArticle } from './NameArticle.js';
 
 const ARTICLES_BY_TYPE = {
   name: NameArticle,

@@ -1,6 +1,8 @@
 import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FilterChips } from './FilterChips.js';
+import { NameCard } from './NameCard.js';
 import { Button } from '../../../components/Button.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { EntryCard } from '../../../components/EntryCard.js';
@@ -12,8 +14,6 @@ import {
   findMatchingEntries,
   groupEntries,
 } from '../../../utils/lore/filterEntries.js';
-import { FilterChips } from './FilterChips.js';
-import { NameCard } from './NameCard.js';
 
 const EntryRow = memo(function EntryRow({ entry }) {
   return entry.type === 'name' ? <NameCard entry={entry} /> : <EntryCard entry={entry} />;

@@ -1,9 +1,9 @@
+import { EntryList } from './EntryList.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen } from '../../../components/Screen.js';
 import { ENTRY_SECTIONS } from '../../../constants/entries.js';
 import { listEntries } from '../../../utils/database/entryRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { EntryList } from './EntryList.js';
 
 export function EntryListScreen({ route }) {
   const section = ENTRY_SECTIONS[route.params.section];

@@ -13,6 +13,7 @@ import { EntryMedallion } from '../EntryMedallion.js';
 import { BreathingHalo } from './BreathingHalo.js';
 import { MeditationControls } from './MeditationControls.js';
 import { useMeditation } from './useMeditation.js';
+import { useAnnouncement } from '../../../utils/hooks/useAnnouncement.js';
 
 function MeditationEnd({ entry }) {
   const navigation = useNavigation();
@@ -44,13 +45,15 @@ export function MeditationPlayer({ entry }) {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [state.stepIndex]);
 
+  useAnnouncement(!state.isVoiceOn && entry.steps[state.stepIndex].text);
+
   if (state.status === 'finished') {
     return <MeditationEnd entry={entry} />;
   }
   const { heading, text } = entry.steps[state.stepIndex];
   return (
     <>
-      <ScreenScrollView isTab ref={scrollViewRef} contentStyle={styles.content}>
+      <ScreenScrollView hasBottomBar ref={scrollViewRef} contentStyle={styles.content}>
         <BreathingHalo size={haloSize} isMoving={state.status === 'playing'}>
           <EntryMedallion entry={entry} size={haloSize * 0.62} />
         </BreathingHalo>
@@ -59,7 +62,7 @@ export function MeditationPlayer({ entry }) {
             {heading}
           </AppText>
         )}
-        <AppText aria-live="polite" preset="reading" align="center" style={readingStyle}>
+        <AppText preset="reading" align="center" style={readingStyle}>
           {text}
         </AppText>
       </ScreenScrollView>

@@ -1,9 +1,9 @@
+import { MeditationPlayer } from './MeditationPlayer.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen } from '../../../components/Screen.js';
 import { getEntry } from '../../../utils/database/entryRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { MeditationPlayer } from './MeditationPlayer.js';
 
 export function MeditationScreen({ route }) {
   const query = useContentQuery(getEntry, route.params.entryId);

@@ -1,25 +1,12 @@
 import { useEffect, useId, useReducer } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../../../utils/hooks/useRuntime.js';
+import { useKeepAwake } from '../../../utils/hooks/useKeepAwake.js';
 import { useSpeech } from '../../../utils/hooks/useSpeech.js';
 import {
   createMeditationState,
   reduceMeditation,
 } from '../../../utils/practice/reduceMeditation.js';
-
-function useKeepAwake(isEnabled) {
-  const { keepAwake } = useServices();
-  useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    keepAwake.activate().catch((error) => console.warn('keepAwake.activate failed', error));
-    return () => {
-      keepAwake.deactivate().catch((error) => console.warn('keepAwake.deactivate failed', error));
-    };
-  }, [isEnabled, keepAwake]);
-}
 
 /** Plays steps: speaks each, then counts down its silence. Returns [state, dispatch] of reduceMeditation. */
 export function useMeditation(steps) {
@@ -39,7 +26,7 @@ export function useMeditation(steps) {
     let isCurrent = true;
     // Without a working voice, the meditation continues in silence.
     play([steps[stepIndex].text]).then(
-      (wasSpoken) => isCurrent && dispatch(wasSpoken ? 'finishSpeech' : 'disableVoice'),
+      (hasFinished) => isCurrent && dispatch(hasFinished ? 'finishSpeech' : 'disableVoice'),
     );
     return () => {
       isCurrent = false;
@@ -55,7 +42,7 @@ export function useMeditation(steps) {
     return () => clearInterval(intervalId);
   }, [isCounting, stepIndex]);
 
-  // The system suspends timers in the background, which would stall the meditation unannounced.
+  // The system suspends timers in the background, which would stop the countdown while status is still playing.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') {

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FigureButton } from './FigureButton.js';
+import { FigureCard } from './FigureCard.js';
 import { Emblem } from '../../../components/artwork/Emblem.js';
 import { RagnarokScene } from '../../../components/artwork/RagnarokScene.js';
 import { DetailHeading } from '../../../components/DetailHeading.js';
@@ -12,8 +14,6 @@ import { SectionHeading } from '../../../components/SectionHeading.js';
 import { RAGNAROK_EMBLEMS } from '../../../constants/loreArtwork.js';
 import { getPage } from '../../../utils/database/assetRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { FigureButton } from './FigureButton.js';
-import { FigureCard } from './FigureCard.js';
 
 function DuelCard({ duel }) {
   return (

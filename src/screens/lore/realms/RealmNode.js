@@ -5,6 +5,7 @@ import { Emblem } from '../../../components/artwork/Emblem.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { REALM_COLORS, YGGDRASIL_SIZE } from '../../../constants/loreArtwork.js';
 import { RADII, SPACING } from '../../../constants/theme.js';
+import { applyOpacity } from '../../../utils/applyOpacity.js';
 import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
 
@@ -30,7 +31,12 @@ export function RealmNode({ realm }) {
       onPress={() => openTarget({ targetType: 'entry', targetId: realm.id })}
       style={[styles.node, position]}
     >
-      <View style={[styles.halo, { width: size, height: size, backgroundColor: `${tint}38` }]}>
+      <View
+        style={[
+          styles.halo,
+          { width: size, height: size, backgroundColor: applyOpacity(tint, 0.22) },
+        ]}
+      >
         <View style={[styles.disc, { backgroundColor: colors.surface, borderColor: tint }]}>
           <Emblem name={realm.emblem} size={size * 0.52} color={tint} />
         </View>

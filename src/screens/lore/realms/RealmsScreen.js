@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { RealmNode } from './RealmNode.js';
 import { Yggdrasil } from '../../../components/artwork/Yggdrasil.js';
 import { EntryCard } from '../../../components/EntryCard.js';
 import { IconButton } from '../../../components/IconButton.js';
@@ -12,7 +13,6 @@ import { ROUTES } from '../../../constants/routes.js';
 import { SPACING } from '../../../constants/theme.js';
 import { getPage } from '../../../utils/database/assetRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { RealmNode } from './RealmNode.js';
 
 function RealmMap({ page }) {
   return (

@@ -1,3 +1,7 @@
+import { BindRuneArtwork } from './BindRuneArtwork.js';
+import { BindRuneShareButton } from './BindRuneShareButton.js';
+import { DeleteBindRuneButton } from './DeleteBindRuneButton.js';
+import { RuneBadge } from './RuneBadge.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { Button } from '../../../components/Button.js';
 import { DetailHeading } from '../../../components/DetailHeading.js';
@@ -9,10 +13,6 @@ import { listRunes } from '../../../utils/database/runeRepository.js';
 import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
-import { BindRuneArtwork } from './BindRuneArtwork.js';
-import { DeleteBindRuneButton } from './DeleteBindRuneButton.js';
-import { RuneBadge } from './RuneBadge.js';
-import { ShareButton } from './ShareButton.js';
 
 export function BindRuneDetail({ bindRune, onEdit }) {
   const { id, name, layers } = bindRune;
@@ -21,7 +21,7 @@ export function BindRuneDetail({ bindRune, onEdit }) {
   const actions = (
     <>
       <DeleteBindRuneButton bindRune={bindRune} />
-      <ShareButton getBindRune={() => bindRune} />
+      <BindRuneShareButton getBindRune={() => bindRune} />
       <FavouriteButton target={{ targetType: 'bindRune', targetId: id, label: name }} />
     </>
   );

@@ -2,14 +2,14 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { BindRuneEditor } from './BindRuneEditor.js';
 import { Dialog } from '../../../components/Dialog.js';
 import { Screen, ScreenScrollView } from '../../../components/Screen.js';
 import { formatRuneNames } from '../../../utils/runes/bindRuneLayers.js';
-import { BindRuneEditor } from './BindRuneEditor.js';
 
-/** Going back calls onClose in place of leaving the screen, after a question if there are changes. */
+/** Going back calls onClose instead of removing the screen, after a confirmation if there are changes. */
 export function BindRuneEditView({ bindRune, onClose }) {
-  // A bind rune that is named after its runes goes on following them.
+  // An empty name makes resolveBindRuneName derive it from layers again.
   const name = bindRune.name === formatRuneNames(bindRune.layers) ? '' : bindRune.name;
   const form = useForm({ defaultValues: { ...bindRune, name } });
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,18 +1,18 @@
 import { StyleSheet } from 'react-native';
 
+import { BindRuneShareButton } from './BindRuneShareButton.js';
+import { LayerEditor } from './LayerEditor.js';
+import { NameInput } from './NameInput.js';
+import { RuneHint } from './RuneHint.js';
+import { RunePicker } from './RunePicker.js';
+import { useLayerEditing } from './useLayerEditing.js';
+import { useSaveBindRune } from './useSaveBindRune.js';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { SectionHeading } from '../../../components/SectionHeading.js';
 import { MAX_LAYER_COUNT, MIN_LAYER_COUNT } from '../../../constants/bindRune.js';
 import { SPACING } from '../../../constants/theme.js';
-import { LayerStage } from './LayerStage.js';
-import { NameInput } from './NameInput.js';
-import { RuneHint } from './RuneHint.js';
-import { RunePicker } from './RunePicker.js';
-import { ShareButton } from './ShareButton.js';
-import { useLayerEditing } from './useLayerEditing.js';
-import { useSaveBindRune } from './useSaveBindRune.js';
 
 /** form is a react-hook-form form of { id, name, layers }. onSaved receives the saved bind rune's id. */
 export function BindRuneEditor({ form, onSaved }) {
@@ -29,7 +29,7 @@ export function BindRuneEditor({ form, onSaved }) {
   return (
     <>
       <Card style={styles.card}>
-        <LayerStage
+        <LayerEditor
           layers={layers}
           activeLayer={activeLayer}
           onActivate={editing.setActiveRuneId}
@@ -48,7 +48,7 @@ export function BindRuneEditor({ form, onSaved }) {
           onPress={() => saveDraft(form.getValues())}
           style={styles.saveButton}
         />
-        <ShareButton
+        <BindRuneShareButton
           getBindRune={form.getValues}
           isDisabled={isIncomplete}
           background="surfaceRaised"

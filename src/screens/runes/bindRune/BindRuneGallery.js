@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BindRuneArtwork } from './BindRuneArtwork.js';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
 import { formatRuneNames } from '../../../utils/runes/bindRuneLayers.js';
-import { BindRuneArtwork } from './BindRuneArtwork.js';
 
 /** A grid of tiles for bindRunes, which are { id, name, layers }. */
 export function BindRuneGallery({ bindRunes, onOpen }) {

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ScreenScrollView } from '../../../components/Screen.js';
-import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
-import { useToast } from '../../../utils/hooks/useToast.js';
 import { BindRuneEditor } from './BindRuneEditor.js';
 import { Formulas } from './Formulas.js';
 import { SavedBindRunes } from './SavedBindRunes.js';
+import { ScreenScrollView } from '../../../components/Screen.js';
+import { useOpenTarget } from '../../../utils/hooks/useOpenTarget.js';
+import { useToast } from '../../../utils/hooks/useToast.js';
 
 const EMPTY_DRAFT = { name: '', layers: [] };
 
@@ -38,7 +38,7 @@ export function BindRunePanel() {
   }
 
   return (
-    <ScreenScrollView ref={scrollViewRef} isTab hasInputs>
+    <ScreenScrollView ref={scrollViewRef} hasBottomBar hasInputs>
       <BindRuneEditor form={form} onSaved={finishDraft} />
       <SavedBindRunes onOpen={openBindRune} />
       <Formulas onUse={replaceDraft} />

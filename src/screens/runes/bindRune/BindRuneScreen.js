@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import { BindRuneDetail } from './BindRuneDetail.js';
+import { BindRuneEditView } from './BindRuneEditView.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen } from '../../../components/Screen.js';
 import { getBindRune } from '../../../utils/database/bindRuneRepository.js';
 import { useUserQuery } from '../../../utils/hooks/useQuery.js';
-import { BindRuneDetail } from './BindRuneDetail.js';
-import { BindRuneEditView } from './BindRuneEditView.js';
 
 export function BindRuneScreen({ route }) {
   const query = useUserQuery(getBindRune, route.params.bindRuneId);

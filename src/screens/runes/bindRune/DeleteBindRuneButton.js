@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { DeleteButton } from '../../../components/DeleteButton.js';
 import { deleteBindRune } from '../../../utils/database/bindRuneRepository.js';
+import { useActionRunner } from '../../../utils/hooks/useActionRunner.js';
 import { useRuntime } from '../../../utils/hooks/useRuntime.js';
-import { useActionRunner, useToast } from '../../../utils/hooks/useToast.js';
+import { useToast } from '../../../utils/hooks/useToast.js';
 
 export function DeleteBindRuneButton({ bindRune }) {
   const navigation = useNavigation();

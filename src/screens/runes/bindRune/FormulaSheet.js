@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BindRuneArtwork } from './BindRuneArtwork.js';
+import { RuneBadge } from './RuneBadge.js';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { SPACING } from '../../../constants/theme.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
-import { BindRuneArtwork } from './BindRuneArtwork.js';
-import { RuneBadge } from './RuneBadge.js';
 
 export function FormulaSheet({ formula, onUse, onClose }) {
   return (

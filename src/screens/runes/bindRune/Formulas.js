@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
+import { BindRuneGallery } from './BindRuneGallery.js';
+import { FormulaSheet } from './FormulaSheet.js';
 import { Prose } from '../../../components/Prose.js';
 import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { SectionHeading } from '../../../components/SectionHeading.js';
 import { getPage } from '../../../utils/database/assetRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { BindRuneGallery } from './BindRuneGallery.js';
-import { FormulaSheet } from './FormulaSheet.js';
 
 /** The ready-made formulas and the history of bind runes. onUse receives a draft { name, layers }. */
 export function Formulas({ onUse }) {

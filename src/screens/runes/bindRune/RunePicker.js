@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../../constants/theme.js';
+import { TOGGLE_INSET, RuneToggle } from './RuneToggle.js';
 import { ELDER_FUTHARK } from '../../../constants/elderFuthark.js';
-import { KEY_INSET, RuneKey } from './RuneKey.js';
+import { SPACING } from '../../../constants/theme.js';
 
 /** The 24 runes in seven columns. children fill the rest of the last row. */
 export function RunePicker({ layers, onToggle, children }) {
   return (
     <View style={styles.grid}>
       {ELDER_FUTHARK.map(({ id, name }) => (
-        <RuneKey
+        <RuneToggle
           key={id}
           role="checkbox"
           label={name}
@@ -25,13 +25,13 @@ export function RunePicker({ layers, onToggle, children }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -KEY_INSET },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', margin: -TOGGLE_INSET },
   key: { width: '14.28%', minWidth: 0, height: 49 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.tiny,
     width: '57%',
-    padding: KEY_INSET,
+    padding: TOGGLE_INSET,
   },
 });

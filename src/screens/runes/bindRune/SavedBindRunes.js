@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { BindRuneGallery } from './BindRuneGallery.js';
 import { AppText } from '../../../components/AppText.js';
 import { Button } from '../../../components/Button.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
 import { SectionHeading } from '../../../components/SectionHeading.js';
 import { listBindRunes } from '../../../utils/database/bindRuneRepository.js';
 import { useUserQuery } from '../../../utils/hooks/useQuery.js';
-import { BindRuneGallery } from './BindRuneGallery.js';
 
 const INITIAL_TILE_COUNT = 4;
 const FURTHER_TILE_COUNT = 20;

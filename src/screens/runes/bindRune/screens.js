@@ -1,4 +1,4 @@
-import { ROUTES } from '../../../constants/routes.js';
 import { BindRuneScreen } from './BindRuneScreen.js';
+import { ROUTES } from '../../../constants/routes.js';
 
 export const BIND_RUNE_SCREENS = { [ROUTES.bindRune]: BindRuneScreen };

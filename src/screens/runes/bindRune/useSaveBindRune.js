@@ -2,8 +2,9 @@ import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
 import { saveBindRune } from '../../../utils/database/bindRuneRepository.js';
+import { useActionRunner } from '../../../utils/hooks/useActionRunner.js';
 import { useRuntime } from '../../../utils/hooks/useRuntime.js';
-import { useActionRunner, useToast } from '../../../utils/hooks/useToast.js';
+import { useToast } from '../../../utils/hooks/useToast.js';
 import { resolveBindRuneName } from '../../../utils/runes/bindRuneName.js';
 
 /** Returns saveDraft({ id, name, layers }), which calls onSaved(id). A draft without an id is new. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { BirthRuneReading } from './BirthRuneReading.js';
+import { YearWheel } from './YearWheel.js';
 import { AppText } from '../../../components/AppText.js';
 import { Emblem } from '../../../components/artwork/Emblem.js';
 import { DateTimeField } from '../../../components/DateTimeField.js';
@@ -9,21 +11,19 @@ import { ScreenScrollView } from '../../../components/Screen.js';
 import { INITIAL_BIRTH_DATE } from '../../../constants/birthRunes.js';
 import { EMBLEMS } from '../../../constants/emblems.js';
 import { useLocalDate } from '../../../utils/hooks/useLocalDate.js';
-import { BirthRuneReading } from './BirthRuneReading.js';
-import { YearWheel } from './YearWheel.js';
 
 export function BirthRunePanel() {
   const today = useLocalDate();
   const [birthDate, setBirthDate] = useState(null);
   return (
-    <ScreenScrollView isTab>
+    <ScreenScrollView hasBottomBar>
       <DateTimeField
         label="Date of birth"
         mode="date"
         placeholder="Choose a date"
         value={birthDate}
         initialValue={INITIAL_BIRTH_DATE}
-        pickerOptions={{ maximumDate: today, startsOnYear: true }}
+        pickerOptions={{ maximumDate: today, shouldStartOnYear: true }}
         onChange={setBirthDate}
       />
       {birthDate ? (

@@ -1,5 +1,8 @@
-import { StackActions } from '@react-navigation/native';
-
+import { AdjacentRunes } from './AdjacentRunes.js';
+import { RuneHeading } from './RuneHeading.js';
+import { LinkedEntries, RelatedRunes } from './RuneLinks.js';
+import { RunePoemList } from './RunePoemList.js';
+import { RuneReversal } from './RuneReversal.js';
 import { AppText } from '../../../components/AppText.js';
 import { Glow } from '../../../components/artwork/Glow.js';
 import { Button } from '../../../components/Button.js';
@@ -11,18 +14,14 @@ import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen, ScreenScrollView } from '../../../components/Screen.js';
 import { SectionHeading } from '../../../components/SectionHeading.js';
 import { SpeechButton } from '../../../components/SpeechButton.js';
-import { ROUTES } from '../../../constants/routes.js';
 import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 import { getRuneInRow } from '../../../utils/database/runeRepository.js';
+import { useOpenNoteEditor } from '../../../utils/hooks/useOpenNoteEditor.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { listRuneFacts, listSpokenTexts } from '../../../utils/runes/describeRune.js';
-import { AdjacentRunes } from './AdjacentRunes.js';
-import { LinkedEntries, RelatedRunes } from './RuneLinks.js';
-import { RuneHeading } from './RuneHeading.js';
-import { RunePoemList } from './RunePoemList.js';
-import { RuneReversal } from './RuneReversal.js';
 
 export function RuneDetailScreen({ route, navigation }) {
+  const openNoteEditor = useOpenNoteEditor();
   const query = useContentQuery(getRuneInRow, route.params.runeId);
   const rune = query.data;
 
@@ -60,9 +59,7 @@ export function RuneDetailScreen({ route, navigation }) {
           label="Write a note"
           icon="create-outline"
           variant="secondary"
-          onPress={() =>
-            navigation.dispatch(StackActions.push(ROUTES.noteEditor, { origin: target }))
-          }
+          onPress={() => openNoteEditor(target)}
         />
         <RelatedRunes rune={rune} />
         <LinkedEntries entries={rune.linkedEntries} />

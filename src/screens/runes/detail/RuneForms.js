@@ -7,7 +7,7 @@ import { RuneGlyph } from '../RuneGlyph.js';
 
 const GLYPH_SIZE = 34;
 
-function Form({ label, children }) {
+function GlyphVariant({ label, children }) {
   return (
     <View style={styles.form}>
       <View aria-hidden style={styles.glyph}>
@@ -28,17 +28,17 @@ export function RuneForms({ rune: { script, glyph, shortTwigGlyph = glyph }, col
   }
   return (
     <View style={styles.forms}>
-      <Form label={isOgham ? 'On stone' : 'Long-branch'}>
+      <GlyphVariant label={isOgham ? 'On stone' : 'Long-branch'}>
         <RuneGlyph glyph={glyph} size={GLYPH_SIZE} color={color} />
-      </Form>
+      </GlyphVariant>
       {isOgham ? (
-        <Form label="On the page">
+        <GlyphVariant label="On the page">
           <RuneText allowFontScaling={false} size={24} color={color}>{`᚛${glyph}᚜`}</RuneText>
-        </Form>
+        </GlyphVariant>
       ) : (
-        <Form label="Short-twig">
+        <GlyphVariant label="Short-twig">
           <RuneGlyph glyph={shortTwigGlyph} size={GLYPH_SIZE} color={color} />
-        </Form>
+        </GlyphVariant>
       )}
     </View>
   );

@@ -1,7 +1,7 @@
-import { DetailHeading } from '../../../components/DetailHeading.js';
-import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 import { RowMedallion } from './RowMedallion.js';
 import { RuneForms } from './RuneForms.js';
+import { DetailHeading } from '../../../components/DetailHeading.js';
+import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 
 export function RuneHeading({ rune }) {
   const { name: scriptName, color } = RUNE_SCRIPTS[rune.script];

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { COLUMN_WEIGHTS, DescentRow } from './DescentRow.js';
 import { AppText } from '../../../components/AppText.js';
 import { Card } from '../../../components/Card.js';
 import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
-import { COLUMN_WEIGHTS, DescentRow } from './DescentRow.js';
 
 const COLUMNS = [
   { script: 'younger', runeCount: 16 },

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DescentChart } from './DescentChart.js';
+import { InscriptionList } from './InscriptionList.js';
+import { Timeline } from './Timeline.js';
 import { AppText } from '../../../components/AppText.js';
 import { ProvenanceLabel } from '../../../components/ProvenanceLabel.js';
 import { QueryFallback } from '../../../components/QueryFallback.js';
@@ -10,9 +13,6 @@ import { SegmentedControl } from '../../../components/SegmentedControl.js';
 import { SPACING } from '../../../constants/theme.js';
 import { getPage } from '../../../utils/database/assetRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
-import { DescentChart } from './DescentChart.js';
-import { InscriptionList } from './InscriptionList.js';
-import { Timeline } from './Timeline.js';
 
 const SECTIONS = [
   { value: 'timeline', label: 'Timeline', Body: Timeline },

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { RuneTile } from './RuneTile.js';
 import { SectionHeading } from '../../../components/SectionHeading.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../constants/theme.js';
 import { groupRunes } from '../../../utils/runes/groupRunes.js';
-import { RuneTile } from './RuneTile.js';
 
 // Groups of eight fill rows of four, and groups of five or six fill rows of three.
 const COLUMN_COUNTS = {

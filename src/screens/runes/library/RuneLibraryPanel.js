@@ -19,7 +19,7 @@ export function RuneLibraryPanel() {
   const [scriptChoice, setScriptChoice] = useState(DEFAULT_SCRIPT_CHOICE);
   const query = useContentQuery(listRunes, scriptChoice.script);
   return (
-    <ScreenScrollView isTab>
+    <ScreenScrollView hasBottomBar>
       <ScriptPicker value={scriptChoice} onChange={setScriptChoice} />
       <AppText preset="subtitle" color="textSecondary">
         {RUNE_SCRIPTS[scriptChoice.script].summary}

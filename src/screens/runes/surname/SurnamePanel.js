@@ -45,7 +45,7 @@ export function SurnamePanel() {
   const { control } = form;
   const { data: nameEntries = [] } = useContentQuery(listEntries, 'name');
   return (
-    <ScreenScrollView isTab hasInputs>
+    <ScreenScrollView hasBottomBar hasInputs>
       <NameField
         form={form}
         name="givenName"

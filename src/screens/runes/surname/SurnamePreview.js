@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { SurnameResult } from './SurnameResult.js';
 import { AppText } from '../../../components/AppText.js';
 import { Emblem } from '../../../components/artwork/Emblem.js';
 import { Medallion } from '../../../components/artwork/Medallion.js';
@@ -8,16 +9,15 @@ import { Card } from '../../../components/Card.js';
 import { EMBLEMS } from '../../../constants/emblems.js';
 import { SPACING } from '../../../constants/theme.js';
 import { buildSurname } from '../../../utils/names/buildSurname.js';
-import { SurnameResult } from './SurnameResult.js';
 
-/** The live result of the form, or an invitation until both names are valid. */
+/** The live result of the form, or an empty state until both names are valid. */
 export function SurnamePreview({ control, nameEntries }) {
   const surname = buildSurname(useWatch({ control }));
   if (surname) {
     return <SurnameResult surname={surname} nameEntries={nameEntries} />;
   }
   return (
-    <Card style={styles.invitation}>
+    <Card style={styles.emptyState}>
       <Medallion size={132}>
         <Emblem name={EMBLEMS.names} size={56} />
       </Medallion>
@@ -32,4 +32,4 @@ export function SurnamePreview({ control, nameEntries }) {
   );
 }
 
-const styles = StyleSheet.create({ invitation: { gap: SPACING.small, padding: SPACING.screen } });
+const styles = StyleSheet.create({ emptyState: { gap: SPACING.small, padding: SPACING.screen } });

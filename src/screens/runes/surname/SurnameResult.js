@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText.js';
+import { SurnameDerivation } from './SurnameDerivation.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { EntryCard } from '../../../components/EntryCard.js';
@@ -12,8 +12,8 @@ import { useFavourite } from '../../../utils/hooks/useFavourite.js';
 import { findParentTypeWarning, listSurnameEntries } from '../../../utils/names/nameEntries.js';
 import { ACTION_STYLE, ActionRow, ICON_ACTION_STYLE } from '../ActionRow.js';
 import { ShareButton } from '../ShareButton.js';
-import { NamePlate } from './NamePlate.js';
-import { SurnameDerivation } from './SurnameDerivation.js';
+import { SurnameHeading } from './SurnameHeading.js';
+import { AlertText } from '../../../components/AlertText.js';
 
 /** surname is the result of buildSurname. */
 export function SurnameResult({ surname, nameEntries }) {
@@ -27,13 +27,9 @@ export function SurnameResult({ surname, nameEntries }) {
   const entries = listSurnameEntries(nameEntries, surname);
   return (
     <>
-      {warning && (
-        <AppText role="alert" preset="caption" color="danger">
-          {warning}
-        </AppText>
-      )}
+      {warning && <AlertText preset="caption">{warning}</AlertText>}
       <Card style={styles.plate}>
-        <NamePlate surname={surname} />
+        <SurnameHeading surname={surname} />
       </Card>
       <ActionRow>
         <Button
@@ -43,7 +39,7 @@ export function SurnameResult({ surname, nameEntries }) {
           style={ACTION_STYLE}
         />
         <ShareButton title="Share your name" variant="secondary" style={ACTION_STYLE}>
-          <NamePlate surname={surname} />
+          <SurnameHeading surname={surname} />
         </ShareButton>
         <IconButton
           label="Copy name"

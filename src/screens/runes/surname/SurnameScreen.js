@@ -1,5 +1,6 @@
-import { Glow } from '../../../components/artwork/Glow.js';
+import { SurnameResult } from './SurnameResult.js';
 import { Emblem } from '../../../components/artwork/Emblem.js';
+import { Glow } from '../../../components/artwork/Glow.js';
 import { Medallion } from '../../../components/artwork/Medallion.js';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { Screen, ScreenScrollView } from '../../../components/Screen.js';
@@ -7,7 +8,6 @@ import { EMBLEMS } from '../../../constants/emblems.js';
 import { listEntries } from '../../../utils/database/entryRepository.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { parseSurnameId } from '../../../utils/names/buildSurname.js';
-import { SurnameResult } from './SurnameResult.js';
 
 /** A saved surname. Its id holds the inputs, so nothing else is stored. */
 export function SurnameScreen({ route }) {

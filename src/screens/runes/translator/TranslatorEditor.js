@@ -1,16 +1,16 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TextField } from '../../../components/TextField.js';
-import { MAX_TRANSLATOR_LENGTH } from '../../../constants/transliteration.js';
-import { FONTS } from '../../../constants/typography.js';
-import { buildTranslation } from '../../../utils/runes/buildTranslation.js';
-import { limitText, toggleDigraph } from '../../../utils/runes/editTranslatorText.js';
-import { splitCharacters } from '../../../utils/runes/splitCharacters.js';
 import { LetterBreakdown } from './LetterBreakdown.js';
 import { TranslationActions } from './TranslationActions.js';
 import { TranslationCard } from './TranslationCard.js';
 import { TranslatorExamples } from './TranslatorExamples.js';
+import { TextField } from '../../../components/TextField.js';
+import { MAX_TRANSLATOR_LENGTH } from '../../../constants/transliteration.js';
+import { FONTS } from '../../../constants/typography.js';
+import { buildTranslation } from '../../../utils/runes/buildTranslation.js';
+import { truncateTranslatorEdit, toggleDigraph } from '../../../utils/runes/editTranslatorText.js';
+import { splitCharacters } from '../../../utils/text/splitCharacters.js';
 
 const LIMIT_MESSAGE = `Only ${MAX_TRANSLATOR_LENGTH} characters fit, so the rest was left out.`;
 
@@ -24,7 +24,7 @@ export function TranslatorEditor({ scriptChoice }) {
   const translation = buildTranslation(text, scriptChoice);
 
   function changeText(editedText) {
-    const limitedText = limitText(text, editedText);
+    const limitedText = truncateTranslatorEdit(text, editedText);
     setInput({ text: limitedText, isTruncated: limitedText !== editedText });
   }
 

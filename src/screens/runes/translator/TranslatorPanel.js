@@ -8,7 +8,7 @@ import { TranslatorEditor } from './TranslatorEditor.js';
 export function TranslatorPanel() {
   const [scriptChoice, setScriptChoice] = useState(DEFAULT_SCRIPT_CHOICE);
   return (
-    <ScreenScrollView isTab hasInputs>
+    <ScreenScrollView hasBottomBar hasInputs>
       <ScriptPicker value={scriptChoice} onChange={setScriptChoice} />
       <TranslatorEditor scriptChoice={scriptChoice} />
     </ScreenScrollView>

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { startBindRune, toggleRunes } from './support.js';
 import { listBindRunes } from '../../../../src/utils/database/bindRuneRepository.js';
 import { listFavourites } from '../../../../src/utils/database/favouriteRepository.js';
 import { fillField, pressButton } from '../../../support/renderApp.js';
-import { startBindRune, toggleRunes } from './support.js';
 
 async function openSavedBindRune() {
   const { databases } = await startBindRune('Fehu', 'Jera');
@@ -45,7 +45,7 @@ test('Back asks before it discards an edit', async () => {
   expect(screen.getByRole('img', { name: 'Bind rune of Fehu, Jera' })).toBeOnTheScreen();
 });
 
-test('Back leaves an unchanged edit without a question', async () => {
+test('Back leaves an unchanged edit without a confirmation', async () => {
   await openSavedBindRune();
   await pressButton('Edit');
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { BindRuneArtwork } from './BindRuneArtwork.js';
 import { AppText } from '../../../components/AppText.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { SharePreview } from '../../../components/SharePreview.js';
 import { Sheet } from '../../../components/Sheet.js';
 import { formatRuneNames } from '../../../utils/runes/bindRuneLayers.js';
 import { resolveBindRuneName } from '../../../utils/runes/bindRuneName.js';
-import { BindRuneArtwork } from './BindRuneArtwork.js';
 
 function ShareSheet({ bindRune, onClose }) {
   const name = resolveBindRuneName(bindRune);
@@ -29,7 +29,7 @@ function ShareSheet({ bindRune, onClose }) {
 }
 
 /** getBindRune is called on a press, so that a draft's keystrokes need not render this button. */
-export function ShareButton({ getBindRune, ...buttonProps }) {
+export function BindRuneShareButton({ getBindRune, ...buttonProps }) {
   const [bindRune, setBindRune] = useState(null);
   return (
     <>

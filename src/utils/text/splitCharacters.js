@@ -7,7 +7,7 @@ export function splitCharacters(text) {
   return text.match(CHARACTER_PATTERN) ?? [];
 }
 
-/** Soft hyphens, zero-width spaces and direction marks arrive unseen in pasted text. */
+/** Soft hyphens, zero-width spaces and direction marks are invisible in pasted text. */
 export function removeInvisibleCharacters(text) {
   return text.replace(/[\u00ad\u200b\u200c\u200e\u200f\u2060\ufeff]/g, '');
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { fitEdit } from '../../../src/utils/journal/fitEdit.js';
+import { truncateNoteEdit } from '../../../src/utils/journal/truncateNoteEdit.js';
 
 const buildText = (characters) =>
   fc.string({ unit: fc.constantFrom(...characters), maxLength: 20 });
@@ -15,7 +15,7 @@ test('shortens only the inserted text, and never splits a character', () => {
       (before, inserted, after, room) => {
         const maxLength = before.length + after.length + room;
 
-        const { text, omittedCount } = fitEdit(
+        const { text, omittedCount } = truncateNoteEdit(
           before + after,
           before + inserted + after,
           maxLength,
@@ -30,9 +30,9 @@ test('shortens only the inserted text, and never splits a character', () => {
 });
 
 test('keeps the text around a replaced selection', () => {
-  expect(fitEdit('ab--cd', 'ab123456cd', 7)).toEqual({ text: 'ab123cd', omittedCount: 3 });
+  expect(truncateNoteEdit('ab--cd', 'ab123456cd', 7)).toEqual({ text: 'ab123cd', omittedCount: 3 });
 });
 
 test('unifies line ends and drops NUL before it counts', () => {
-  expect(fitEdit('', 'a\r\nb\rc\0', 5)).toEqual({ text: 'a\nb\nc', omittedCount: 0 });
+  expect(truncateNoteEdit('', 'a\r\nb\rc\0', 5)).toEqual({ text: 'a\nb\nc', omittedCount: 0 });
 });

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText.js';
 import { CHILD_TYPE_LABELS } from '../../../constants/patronymics.js';
 import { SpelledRunes } from '../SpelledRunes.js';
 
-export function NamePlate({ surname: { fullName, runes, childType, parentName } }) {
+export function SurnameHeading({ surname: { fullName, runes, childType, parentName } }) {
   return (
     <>
       <AppText preset="overline" color="accent" align="center" style={styles.line}>

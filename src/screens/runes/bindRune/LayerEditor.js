@@ -1,24 +1,24 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BindRuneArtwork } from './BindRuneArtwork.js';
+import { LayerControls } from './LayerControls.js';
+import { RuneToggle } from './RuneToggle.js';
 import { MAX_LAYER_COUNT } from '../../../constants/bindRune.js';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme.js';
 import { getElderRune } from '../../../utils/runes/getElderRune.js';
-import { BindRuneArtwork } from './BindRuneArtwork.js';
-import { LayerControls } from './LayerControls.js';
-import { RuneKey } from './RuneKey.js';
 
 const MAX_ARTWORK_SIZE = 340;
 // The screen margins, the card's padding and the two columns of controls.
 const RESERVED_WIDTH = 156;
 
 /** The live drawing, between a key for each layer and the controls of the active one. */
-export function LayerStage({ layers, activeLayer, onActivate, onChangeLayer }) {
+export function LayerEditor({ layers, activeLayer, onActivate, onChangeLayer }) {
   const { width } = useWindowDimensions();
   return (
     <View style={styles.stage}>
       <View role="radiogroup" aria-label="Rune to adjust" style={styles.column}>
         {layers.map(({ runeId }) => (
-          <RuneKey
+          <RuneToggle
             key={runeId}
             role="radio"
             label={`Adjust ${getElderRune(runeId).name}`}

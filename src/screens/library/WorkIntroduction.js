@@ -8,7 +8,7 @@ import { useReadingStyle } from '../../utils/hooks/useReadingStyle.js';
 const COLLAPSED_LINE_COUNT = 4;
 
 /** A work's introduction. It starts collapsed where that brings a list of contents into view. */
-export function Introduction({ text, isCollapsible }) {
+export function WorkIntroduction({ text, isCollapsible }) {
   const readingStyle = useReadingStyle();
   const [isCollapsed, setIsCollapsed] = useState(isCollapsible);
   return (

@@ -1,18 +1,18 @@
-import { Button } from '../../components/Button.js';
 import { ActionCard } from './ActionCard.js';
-import { useDamagedFileExport } from './useExports.js';
+import { useCorruptFileExport } from './useExports.js';
+import { Button } from '../../components/Button.js';
 
-export function DamagedFileCard() {
-  const { run, isBusy, problem } = useDamagedFileExport();
+export function CorruptFileCard() {
+  const { startAction, isBusy, errorMessage } = useCorruptFileExport();
   return (
     <ActionCard
       icon="warning-outline"
       color="danger"
       title="Your data file is damaged"
       description="Export it first, since its text can often be recovered. Then erase all your data to start saving again, and import an earlier export if you have one."
-      problem={problem}
+      errorMessage={errorMessage}
     >
-      <Button label="Export damaged file" isBusy={isBusy} onPress={run} />
+      <Button label="Export damaged file" isBusy={isBusy} onPress={startAction} />
     </ActionCard>
   );
 }

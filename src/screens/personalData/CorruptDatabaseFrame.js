@@ -2,17 +2,17 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CorruptDatabaseDialog } from './CorruptDatabaseDialog.js';
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/theme.js';
 import { useIsUsingMemoryDatabase } from '../../utils/hooks/useIsUsingMemoryDatabase.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
-import { DamagedDatabaseDialog } from './DamagedDatabaseDialog.js';
 
 const BANNER_TEXT = 'Changes are not being saved';
 
-function DamagedDatabaseBanner() {
+function CorruptDatabaseBanner() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [isExplaining, setIsExplaining] = useState(true);
@@ -29,13 +29,13 @@ function DamagedDatabaseBanner() {
         </AppText>
         <Icon name="chevron-forward" size={18} color="onAccent" />
       </Touchable>
-      {isExplaining && <DamagedDatabaseDialog onClose={() => setIsExplaining(false)} />}
+      {isExplaining && <CorruptDatabaseDialog onClose={() => setIsExplaining(false)} />}
     </View>
   );
 }
 
 /** Puts a banner above the whole app while it runs on the in-memory database. */
-export function DamagedDatabaseFrame({ children }) {
+export function CorruptDatabaseFrame({ children }) {
   const hasBanner = useIsUsingMemoryDatabase();
   const insets = useSafeAreaInsets();
   // The banner has already cleared the status bar.
@@ -45,7 +45,7 @@ export function DamagedDatabaseFrame({ children }) {
   );
   return (
     <>
-      {hasBanner && <DamagedDatabaseBanner />}
+      {hasBanner && <CorruptDatabaseBanner />}
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </>
   );

@@ -5,10 +5,10 @@ import { Touchable } from '../../../components/Touchable.js';
 import { RADII } from '../../../constants/theme.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
 
-export const KEY_INSET = 2.5;
+export const TOGGLE_INSET = 2.5;
 
 /** A checkbox or radio button that shows a rune. The gap between keys is part of the touch target. */
-export function RuneKey({ runeId, isChecked, style, ...touchableProps }) {
+export function RuneToggle({ runeId, isChecked, style, ...touchableProps }) {
   const { colors } = useTheme();
   const faceColors = isChecked
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
@@ -23,7 +23,7 @@ export function RuneKey({ runeId, isChecked, style, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  target: { padding: KEY_INSET },
+  target: { padding: TOGGLE_INSET },
   face: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,16 +1,18 @@
+import { useCorruptFileExport } from './useExports.js';
 import { Emblem } from '../../components/artwork/Emblem.js';
 import { Medallion } from '../../components/artwork/Medallion.js';
 import { Dialog } from '../../components/Dialog.js';
 import { EMBLEMS } from '../../constants/emblems.js';
-import { useDamagedFileExport } from './useExports.js';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement.js';
 
 const PARAGRAPHS = [
   'The file with your journal, events and progress cannot be read. It has been left exactly as it is. Export it, since its text can often be recovered.',
   'You can keep using Runestead, but changes last only until you close it. To start saving again, go to Your data in Settings.',
 ];
 
-export function DamagedDatabaseDialog({ onClose }) {
-  const { run, isBusy, problem } = useDamagedFileExport();
+export function CorruptDatabaseDialog({ onClose }) {
+  const { startAction, isBusy, errorMessage } = useCorruptFileExport();
+  useAnnouncement(errorMessage);
   return (
     <Dialog
       artwork={
@@ -19,8 +21,8 @@ export function DamagedDatabaseDialog({ onClose }) {
         </Medallion>
       }
       title="Your data file is damaged"
-      message={[...PARAGRAPHS, problem].filter(Boolean).join('\n\n')}
-      actions={[{ label: 'Export damaged file', isBusy, onPress: run }]}
+      message={[...PARAGRAPHS, errorMessage].filter(Boolean).join('\n\n')}
+      actions={[{ label: 'Export damaged file', isBusy, onPress: startAction }]}
       closeLabel="Continue"
       onClose={onClose}
     />

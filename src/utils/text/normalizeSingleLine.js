@@ -1,0 +1,3 @@
+export function normalizeSingleLine(text) {
+  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
