@@ -255,7 +255,7 @@
   role: Monster of lakes and river pools
   linkedIds: [kelpie, nicor, cath-palug]
   body: |
-    Afanc is the Welsh word for a beaver, but the creature of legend is something worse. A letter of Edward Lhuyd’s from 1693, translated in John Rhŷs’s Celtic Folklore (1901), gives the folk tale of a pool on the river Conwy. A girl coaxed the afanc out, and it was chained as it slept with its head on her knees. Oxen hauled it over the mountains to a lake below Snowdon, straining so hard that one of them lost an eye.
+    Afanc is the Welsh word for a beaver, but the creature of legend is something worse. A letter of 1693 from Edward Lhuyd’s papers, translated in John Rhŷs’s Celtic Folklore (1901), gives the folk tale of a pool on the river Conwy. A girl coaxed the afanc out, and it was chained as it slept with its head on her knees. Oxen hauled it over the mountains to a lake below Snowdon, straining so hard that one of them lost an eye.
     An older relative appears in the medieval romance Peredur: the addanc, which kills from behind a pillar in its cave, until the hero comes with a stone that makes him invisible.
   source: Welsh folklore; Rhŷs, Celtic Folklore, chapter 2; Peredur son of Efrog
 

@@ -73,7 +73,7 @@
     - { name: Brân }
   body: |
     Brân, “crow” or “raven”, is called Bendigeidfran in the Second Branch of the Mabinogi. He is king of Britain, and too large for any house or ship. To avenge his sister Branwen he wades to Ireland, and lies down across a river so that his army can cross on his back. Wounded in the foot by a poisoned spear, he orders the seven survivors to cut off his head. It keeps them cheerful company for eighty-seven years, and is then buried in London’s White Hill, facing France.
-    Triad 37 of the Welsh Triads says that it kept invaders away until Arthur dug it up, wanting no defence but his own. That Brân was once a god is a modern inference, and the link with the ravens of the Tower of London is modern too.
+    Welsh Triad 37, in its Red Book version, says that it kept invaders away until Arthur dug it up, wanting no defence but his own. That Brân was once a god is a modern inference, and the link with the ravens of the Tower of London is modern too.
   source: The Mabinogi, Second Branch; Welsh Triads
 
 - id: branwen

@@ -1011,7 +1011,7 @@
   question: Which ordinary animal shares its Welsh name with the monstrous afanc?
   answer: The beaver
   wrongAnswers: [The otter, The pike, The badger]
-  explanation: Edward Lhuyd recorded in 1693 how oxen hauled the monster from a pool on the Conwy.
+  explanation: A letter of 1693 tells how oxen hauled the monster from a pool on the Conwy.
   link: afanc
 
 - id: creatures-128
