@@ -19,6 +19,7 @@ export function Button({
   variant = 'primary',
   isBusy = false,
   isDisabled,
+  isCompact,
   onPress,
   style,
 }) {
@@ -34,7 +35,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} size={19} color={foreground} />}
-      <AppText preset="label" color={foreground} align="center" style={styles.label}>
+      <AppText
+        isCompact={isCompact}
+        preset="label"
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

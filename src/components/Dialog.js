@@ -22,8 +22,9 @@ export function Dialog({ artwork, title, message, actions = [], closeLabel = 'Ca
           {actions.map((action) => (
             <Button key={action.label} {...action} />
           ))}
-          <Button label={closeLabel} variant="secondary" onPress={onClose} />
         </ScrollView>
+        {/* Outside the scroll view, so that the safe choice is always visible. */}
+        <Button label={closeLabel} variant="secondary" onPress={onClose} style={styles.close} />
       </Card>
     </Overlay>
   );
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: RADII.sheet,
   },
-  content: { gap: SPACING.small, padding: SPACING.section },
+  content: { gap: SPACING.small, padding: SPACING.section, paddingBottom: 0 },
+  close: { margin: SPACING.section, marginTop: SPACING.small },
   message: { marginBottom: SPACING.medium },
 });

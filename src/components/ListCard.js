@@ -5,6 +5,7 @@ import { Card } from './Card.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 import { SPACING } from '../constants/theme.js';
+import { useIsLargeText } from '../utils/hooks/useIsLargeText.js';
 
 /**
  * A tappable row. leading is usually an EmblemBadge. action is a second control, such as an
@@ -22,6 +23,7 @@ export function ListCard({
   onPress,
   ...cardProps
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card {...cardProps} style={[styles.card, cardProps.style]}>
       <Touchable
@@ -29,7 +31,7 @@ export function ListCard({
         onPress={onPress}
         style={styles.row}
       >
-        {leading}
+        {!isLargeText && leading}
         <View style={styles.text}>
           {overline ? (
             <AppText preset="overline" color={overlineColor}>

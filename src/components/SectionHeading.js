@@ -2,12 +2,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText.js';
 import { SPACING } from '../constants/theme.js';
+import { useSetting } from '../utils/hooks/useSetting.js';
+
+const MIN_FONT_SIZE = 21;
 
 /** trailing is an element at the right, such as a ProvenanceLabel or a count. */
 export function SectionHeading({ children, trailing, style }) {
+  // A heading stays larger than the paragraphs under it at every reading size.
+  const fontSize = Math.max(MIN_FONT_SIZE, useSetting('readingFontSize') + 2);
   return (
     <View style={[styles.row, style]}>
-      <AppText role="heading" preset="heading" style={styles.heading}>
+      <AppText
+        role="heading"
+        preset="heading"
+        style={[styles.heading, { fontSize, lineHeight: fontSize + 7 }]}
+      >
         {children}
       </AppText>
       {trailing}
@@ -24,5 +33,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
     marginTop: SPACING.medium,
   },
-  heading: { flexShrink: 1, fontSize: 21 },
+  heading: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertText } from './AlertText.js';
-import { AppText } from './AppText.js';
+import { AppText, MaxFontScaleContext } from './AppText.js';
 import { RADII, SPACING } from '../constants/theme.js';
 import { InterlaceDivider } from './artwork/InterlaceDivider.js';
 import { Button } from './Button.js';
@@ -40,11 +40,14 @@ export function SharePreview({ children }) {
         style={[styles.card, { backgroundColor: colors.surface }]}
       >
         <View style={[styles.frame, { borderColor: colors.accent }]}>
-          {children}
-          <InterlaceDivider />
-          <AppText preset="smallCaps" color="textSecondary">
-            Runestead
-          </AppText>
+          {/* The image is for someone else, so it ignores this phone's font scale. */}
+          <MaxFontScaleContext value={1}>
+            {children}
+            <InterlaceDivider />
+            <AppText preset="smallCaps" color="textSecondary">
+              Runestead
+            </AppText>
+          </MaxFontScaleContext>
         </View>
       </View>
       {status === 'failed' && (

@@ -1,4 +1,4 @@
-export const MOON_COLORS = { light: '#F6EFDC', shadow: '#2B3B49' };
+export const MOON_COLORS = { light: '#F6EFDC', lightOnVellum: '#EBC56E', shadow: '#2B3B49' };
 
 export const COVER_FOIL_COLOR = '#F0DCA6';
 export const COVER_SPINE_COLOR = '#00000040';

@@ -61,3 +61,14 @@ export const ENTRY_SECTIONS = {
     ],
   },
 };
+
+export const PLURAL_RELATIONS = {
+  Son: 'Sons',
+  Daughter: 'Daughters',
+  Brother: 'Brothers',
+  Sister: 'Sisters',
+  Wife: 'Wives',
+  Husband: 'Husbands',
+  Grandson: 'Grandsons',
+  'Half-brother': 'Half-brothers',
+};

@@ -15,7 +15,7 @@ function buildLitPath(cycleFraction) {
 
 /** cycleFraction is 0 at new moon and 0.5 at full moon. The southern hemisphere sees it mirrored. */
 export function MoonIcon({ cycleFraction, size }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const isSouthern = useSetting('hemisphere') === 'south';
   const isLitOnLeft = cycleFraction > 0.5 !== isSouthern;
   return (
@@ -25,7 +25,10 @@ export function MoonIcon({ cycleFraction, size }) {
         testID={isLitOnLeft ? 'moon-lit-left' : 'moon-lit-right'}
         transform={isLitOnLeft ? 'scale(-1 1)' : undefined}
       >
-        <Path d={buildLitPath(cycleFraction)} fill={MOON_COLORS.light} />
+        <Path
+          d={buildLitPath(cycleFraction)}
+          fill={isDark ? MOON_COLORS.light : MOON_COLORS.lightOnVellum}
+        />
       </G>
       <Circle
         r={RADIUS}

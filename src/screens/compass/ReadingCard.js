@@ -29,18 +29,16 @@ export function ReadingCard({ reading, badge }) {
               {position}
             </AppText>
           )}
-          <View style={styles.titleRow}>
-            <AppText preset="heading">{title}</AppText>
-            {badge && (
-              <AppText isCompact preset="label" color="accent">
-                {badge}
-              </AppText>
-            )}
-          </View>
+          <AppText preset="heading">{title}</AppText>
           <AppText preset="subtitle" color="textSecondary">
             {keywords}
           </AppText>
         </View>
+        {badge && (
+          <AppText isCompact preset="label" color="accent">
+            {badge}
+          </AppText>
+        )}
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Touchable>
       <AppText preset="reading" style={readingStyle}>
@@ -54,10 +52,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.small },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   titles: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });

@@ -78,13 +78,20 @@ export function RuneCompass({ runes }) {
         ]}
       >
         <Button
+          isCompact
           label={spin ? mode.repeatLabel : mode.startLabel}
           isDisabled={isSpinning}
           onPress={() => startSpin(TAP_SPIN)}
           style={styles.action}
         />
         {spin && (
-          <WriteNoteButton spin={spin} runes={runes} variant="secondary" style={styles.action} />
+          <WriteNoteButton
+            isCompact
+            spin={spin}
+            runes={runes}
+            variant="secondary"
+            style={styles.action}
+          />
         )}
       </View>
     </>

@@ -19,6 +19,13 @@ export function FeatureRow({ emblem, color, title, description }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  row: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 350,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.medium,
+  },
   text: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CalendarStep } from './CalendarStep.js';
@@ -36,6 +36,7 @@ function StepDots({ stepIndex }) {
 }
 
 export function IntroductionScreen() {
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const updateSettings = useUpdateSettings();
   const [stepIndex, setStepIndex] = useState(0);
@@ -57,7 +58,7 @@ export function IntroductionScreen() {
   return (
     <View style={styles.screen}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Glow centerY={220} />
+        <Glow centerY={Math.max(220, height / 2 - 200)} />
       </View>
       <View
         style={[

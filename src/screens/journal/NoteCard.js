@@ -6,6 +6,7 @@ import { AppText, TextSpan } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { SPACING } from '../../constants/theme.js';
 import { FONTS } from '../../constants/typography.js';
+import { useIsLargeText } from '../../utils/hooks/useIsLargeText.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useTheme } from '../../utils/hooks/useTheme.js';
 import {
@@ -18,6 +19,7 @@ import {
 export const NoteCard = memo(function NoteCard({ note, query }) {
   const { colors } = useTheme();
   const openTarget = useOpenTarget();
+  const isLargeText = useIsLargeText();
   const title = getNoteTitle(note);
   const day = getNoteDay(note);
   const preview = buildNotePreview(note, query);
@@ -51,7 +53,7 @@ export const NoteCard = memo(function NoteCard({ note, query }) {
           {title}
         </AppText>
         {previewText !== '' && (
-          <AppText color="textSecondary" numberOfLines={2} style={styles.preview}>
+          <AppText color="textSecondary" numberOfLines={isLargeText ? 4 : 2} style={styles.preview}>
             {preview.map(({ text, isMatch }, index) => (
               <TextSpan key={index} color={isMatch && 'accent'} style={isMatch && styles.match}>
                 {text}

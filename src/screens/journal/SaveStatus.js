@@ -45,7 +45,7 @@ export function SaveFailureBanner({ session }) {
   return (
     hasFailed && (
       <EditorAlert message="Your changes are not saved, but they are still here. This phone may be out of space.">
-        <Button label="Retry" onPress={session.flush} />
+        <Button isCompact label="Retry" onPress={session.flush} />
       </EditorAlert>
     )
   );

@@ -9,12 +9,14 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { SectionHeading } from '../../components/SectionHeading.js';
 import { SPACING } from '../../constants/theme.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
+import { formatCount } from '../../utils/text/formatCount.js';
 import { joinDetails } from '../../utils/text/joinDetails.js';
 
 export function WorkHeader({ work }) {
   const openTarget = useOpenTarget();
   const { chapters, lastReadPassage } = work;
   const readCount = chapters.filter((chapter) => chapter.isRead).length;
+  const startLabel = readCount === chapters.length ? 'Read again' : 'Start reading';
 
   return (
     <View style={styles.header}>
@@ -25,7 +27,7 @@ export function WorkHeader({ work }) {
         subtitle={work.englishTitle === work.title ? null : work.englishTitle}
       />
       <Button
-        label={lastReadPassage ? `Continue at ${lastReadPassage.citation}` : 'Start reading'}
+        label={lastReadPassage ? `Continue at ${lastReadPassage.citation}` : startLabel}
         icon="book-outline"
         onPress={() =>
           openTarget({
@@ -40,7 +42,7 @@ export function WorkHeader({ work }) {
           <AppText
             preset="caption"
             color="textSecondary"
-          >{`${readCount} of ${chapters.length} read`}</AppText>
+          >{`${readCount} of ${formatCount(chapters.length, 'chapter')} read`}</AppText>
         }
       >
         Contents

@@ -9,11 +9,13 @@ import { ItemSeparator } from '../../components/ItemSeparator.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { Screen, useContentPadding } from '../../components/Screen.js';
 import { getWorkWithProgress } from '../../utils/database/readingQueries.js';
+import { useHeaderTitle } from '../../utils/hooks/useHeaderTitle.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { useRuntimeQuery } from '../../utils/hooks/useQuery.js';
 
 export function WorkScreen({ route }) {
   const query = useRuntimeQuery(getWorkWithProgress, route.params.workId);
+  const { headerTitle, scrollProps } = useHeaderTitle(query.data?.title);
   const openTarget = useOpenTarget();
   const contentPadding = useContentPadding();
   const work = query.data;
@@ -50,8 +52,13 @@ export function WorkScreen({ route }) {
   }
 
   return (
-    <Screen backdrop={<Glow />} actions={<AboutTextButton about={work.about} />}>
+    <Screen
+      title={headerTitle}
+      backdrop={<Glow />}
+      actions={<AboutTextButton about={work.about} />}
+    >
       <FlashList
+        {...scrollProps}
         data={isCollection ? work.texts : work.chapters}
         keyExtractor={(item) => item.id}
         renderItem={isCollection ? renderText : renderChapter}

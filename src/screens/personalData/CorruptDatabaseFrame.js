@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.screen,
   },
-  bannerText: { flex: 1 },
+  bannerText: { flex: 1, paddingVertical: SPACING.tiny },
 });

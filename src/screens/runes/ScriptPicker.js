@@ -1,13 +1,14 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { RUNE_SCRIPTS } from '../../constants/runeScripts.js';
+import { SPACING } from '../../constants/theme.js';
 
 /** value is { script, isShortTwig }, where script is a key of RUNE_SCRIPTS. */
 export function ScriptPicker({ value, onChange }) {
   return (
-    <View>
+    <View style={styles.picker}>
       <View role="radiogroup" aria-label="Script">
         <ChipGroup isScrollable>
           {Object.entries(RUNE_SCRIPTS).map(([script, { shortName }]) => (
@@ -31,3 +32,5 @@ export function ScriptPicker({ value, onChange }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ picker: { gap: SPACING.small } });

@@ -4,11 +4,13 @@ import { AppText, TextSpan } from '../../components/AppText.js';
 import { ListCard } from '../../components/ListCard.js';
 import { TargetBadge } from '../../components/TargetBadge.js';
 import { FONTS } from '../../constants/typography.js';
+import { useIsLargeText } from '../../utils/hooks/useIsLargeText.js';
 import { useOpenTarget } from '../../utils/hooks/useOpenTarget.js';
 import { buildSnippet } from '../../utils/search/buildSnippet.js';
 
 export function SearchResultCard({ result, query }) {
   const openTarget = useOpenTarget();
+  const isLargeText = useIsLargeText();
   const { title, subtitle, emblem, glyph, body } = result;
   const snippet = buildSnippet(body, query);
   return (
@@ -22,7 +24,7 @@ export function SearchResultCard({ result, query }) {
         .join(', ')}
       onPress={() => openTarget(result)}
     >
-      <AppText preset="caption" color="textSecondary" numberOfLines={2}>
+      <AppText preset="caption" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
         {snippet.map(({ text, isMatch }, index) =>
           isMatch ? (
             <TextSpan key={index} color="accent" style={styles.match}>

@@ -66,18 +66,16 @@ export function SettingsScreen({ navigation }) {
         <SectionHeading trailing={<SpeechButton texts={SPEECH_SAMPLE} />}>
           Speech rate
         </SectionHeading>
-        <Card style={styles.card}>
-          <SegmentedControl
-            label="Speech rate"
-            options={RATE_OPTIONS}
-            value={speechRate}
-            onChange={(value) => updateSettings({ speechRate: value })}
-          />
-          <AppText preset="caption" color="textSecondary">
-            Texts are read by this phone’s own voice; if you hear nothing, turn Silent Mode off.
-            Your journal is never spoken.
-          </AppText>
-        </Card>
+        <SegmentedControl
+          label="Speech rate"
+          options={RATE_OPTIONS}
+          value={speechRate}
+          onChange={(value) => updateSettings({ speechRate: value })}
+        />
+        <AppText preset="caption" color="textSecondary">
+          Texts are read by this phone’s own voice; if you hear nothing, turn Silent Mode off. Your
+          journal is never spoken.
+        </AppText>
         <SectionHeading>More</SectionHeading>
         {LINKS.map(({ title, subtitle, emblem, color, routeName }) => (
           <ListCard

@@ -16,6 +16,12 @@ function findSnippetStart(text, isMatch) {
   return 0;
 }
 
+function truncateAtWord(text) {
+  return text.length > SNIPPET_LENGTH
+    ? `${text.slice(0, SNIPPET_LENGTH).replace(/[,.;:]? \S{0,30}$/, '')}…`
+    : text;
+}
+
 /** Returns an excerpt of body around the first query word, as [{ text, isMatch }]. */
 export function buildSnippet(body, query) {
   const queryWords = tokenizeSearchText(query);
@@ -25,7 +31,7 @@ export function buildSnippet(body, query) {
   };
   const text = body.replace(/\s+/g, ' ');
   const startIndex = findSnippetStart(text, isMatch);
-  const excerpt = (startIndex > 0 ? '…' : '') + text.slice(startIndex, startIndex + SNIPPET_LENGTH);
+  const excerpt = (startIndex > 0 ? '…' : '') + truncateAtWord(text.slice(startIndex));
 
   const segments = [];
   let offset = 0;

@@ -11,6 +11,7 @@ import { SpeechButton } from '../../../components/SpeechButton.js';
 import { ROUTES } from '../../../constants/routes.js';
 import { isUserEvent } from '../../../utils/calendar/occurrences.js';
 import { loadEvent } from '../../../utils/database/calendarRepository.js';
+import { useHeaderTitle } from '../../../utils/hooks/useHeaderTitle.js';
 import { useLocalDate } from '../../../utils/hooks/useLocalDate.js';
 import { useOpenNoteEditor } from '../../../utils/hooks/useOpenNoteEditor.js';
 import { useRuntimeQuery } from '../../../utils/hooks/useQuery.js';
@@ -22,6 +23,7 @@ export function EventScreen({ navigation, route }) {
   const today = useLocalDate();
   const hemisphere = useSetting('hemisphere');
   const query = useRuntimeQuery(loadEvent, { eventId, date, today, hemisphere });
+  const { headerTitle, scrollProps } = useHeaderTitle(query.latestData?.event.title);
 
   if (!query.latestData) {
     return (
@@ -45,8 +47,8 @@ export function EventScreen({ navigation, route }) {
   );
 
   return (
-    <Screen actions={action} backdrop={<Glow color={event.tradition} />}>
-      <ScreenScrollView>
+    <Screen title={headerTitle} actions={action} backdrop={<Glow color={event.tradition} />}>
+      <ScreenScrollView {...scrollProps}>
         <EventHeading occurrence={occurrence} today={today} />
         <EventReminderCard event={event} occurrences={occurrencesFromToday} />
         <Details occurrence={occurrence} laterOccurrences={laterOccurrences} />

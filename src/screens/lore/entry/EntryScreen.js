@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { EntryReferences } from './EntryReferences.js';
 import { LoreArticle } from './LoreArticle.js';
 import { NameArticle } from './NameArticle.js';
@@ -9,6 +7,7 @@ import { QueryFallback } from '../../../components/QueryFallback.js';
 import { Screen, ScreenScrollView } from '../../../components/Screen.js';
 import { SpeechButton } from '../../../components/SpeechButton.js';
 import { getEntry } from '../../../utils/database/entryRepository.js';
+import { useHeaderTitle } from '../../../utils/hooks/useHeaderTitle.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { listSpokenTexts } from '../../../utils/lore/describeEntry.js';
 import { PracticeArticle } from '../practice/PracticeArticle.js';
@@ -19,11 +18,8 @@ const ARTICLES_BY_TYPE = {
   prayer: PracticeArticle,
 };
 
-// Past this scroll offset the large title has left the screen, so the header shows it.
-const TITLE_OFFSET = 230;
-
 function EntryFrame({ entry, children }) {
-  const [isTitleInHeader, setIsTitleInHeader] = useState(false);
+  const { headerTitle, scrollProps } = useHeaderTitle(entry.title);
   const actions = (
     <>
       <SpeechButton texts={listSpokenTexts(entry)} />
@@ -31,13 +27,8 @@ function EntryFrame({ entry, children }) {
     </>
   );
   return (
-    <Screen title={isTitleInHeader && entry.title} actions={actions} backdrop={<Glow />}>
-      <ScreenScrollView
-        scrollEventThrottle={50}
-        onScroll={(event) => setIsTitleInHeader(event.nativeEvent.contentOffset.y > TITLE_OFFSET)}
-      >
-        {children}
-      </ScreenScrollView>
+    <Screen title={headerTitle} actions={actions} backdrop={<Glow />}>
+      <ScreenScrollView {...scrollProps}>{children}</ScreenScrollView>
     </Screen>
   );
 }

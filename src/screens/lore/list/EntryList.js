@@ -1,5 +1,5 @@
 import { memo, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FilterChips } from './FilterChips.js';
 import { NameCard } from './NameCard.js';
@@ -72,12 +72,13 @@ export function EntryList({ section, entries }) {
         getItemKey={(entry) => entry.id}
         renderItem={(entry) => <EntryRow entry={entry} />}
         ListHeaderComponent={filterChips}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: SPACING.huge * 2 },
   field: { marginHorizontal: SPACING.screen, marginBottom: SPACING.tiny },
 });

@@ -30,7 +30,7 @@ export function BindRuneGallery({ bindRunes, onOpen }) {
               </AppText>
               {subtitle && (
                 <AppText isCompact preset="small" color="textSecondary" align="center">
-                  {subtitle}
+                  {subtitle.replaceAll(' ·', '\u00a0·')}
                 </AppText>
               )}
             </Card>

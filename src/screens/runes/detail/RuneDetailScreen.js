@@ -16,6 +16,7 @@ import { SectionHeading } from '../../../components/SectionHeading.js';
 import { SpeechButton } from '../../../components/SpeechButton.js';
 import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 import { getRuneInRow } from '../../../utils/database/runeRepository.js';
+import { useHeaderTitle } from '../../../utils/hooks/useHeaderTitle.js';
 import { useOpenNoteEditor } from '../../../utils/hooks/useOpenNoteEditor.js';
 import { useContentQuery } from '../../../utils/hooks/useQuery.js';
 import { listRuneFacts, listSpokenTexts } from '../../../utils/runes/describeRune.js';
@@ -23,6 +24,7 @@ import { listRuneFacts, listSpokenTexts } from '../../../utils/runes/describeRun
 export function RuneDetailScreen({ route, navigation }) {
   const openNoteEditor = useOpenNoteEditor();
   const query = useContentQuery(getRuneInRow, route.params.runeId);
+  const { headerTitle, scrollProps } = useHeaderTitle(query.data?.name);
   const rune = query.data;
 
   if (!rune) {
@@ -41,8 +43,12 @@ export function RuneDetailScreen({ route, navigation }) {
     </>
   );
   return (
-    <Screen actions={actions} backdrop={<Glow color={RUNE_SCRIPTS[rune.script].color} />}>
-      <ScreenScrollView>
+    <Screen
+      title={headerTitle}
+      actions={actions}
+      backdrop={<Glow color={RUNE_SCRIPTS[rune.script].color} />}
+    >
+      <ScreenScrollView {...scrollProps}>
         <RuneHeading rune={rune} />
         <FactTable facts={listRuneFacts(rune)} />
         <SectionHeading trailing={<ProvenanceLabel provenance="attested" />}>

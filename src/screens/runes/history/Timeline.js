@@ -5,6 +5,7 @@ import { EmblemBadge } from '../../../components/artwork/EmblemBadge.js';
 import { Card } from '../../../components/Card.js';
 import { RUNE_SCRIPTS } from '../../../constants/runeScripts.js';
 import { RADII, SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../utils/hooks/useIsLargeText.js';
 import { useReadingStyle } from '../../../utils/hooks/useReadingStyle.js';
 import { useTheme } from '../../../utils/hooks/useTheme.js';
 import { SpelledRunes } from '../SpelledRunes.js';
@@ -12,14 +13,17 @@ import { SpelledRunes } from '../SpelledRunes.js';
 function Era({ era, isLast }) {
   const { colors } = useTheme();
   const readingStyle = useReadingStyle();
+  const isLargeText = useIsLargeText();
   const { color } = RUNE_SCRIPTS[era.script];
   return (
-    <View style={styles.era}>
+    <View style={isLargeText ? styles.stackedEra : styles.era}>
       <View style={styles.rail}>
         <EmblemBadge name={era.emblem} color={color} size={52} />
-        {!isLast && <View style={[styles.line, { backgroundColor: colors[color] }]} />}
+        {!isLast && !isLargeText && (
+          <View style={[styles.line, { backgroundColor: colors[color] }]} />
+        )}
       </View>
-      <View style={[styles.text, !isLast && styles.spacedText]}>
+      <View style={[styles.text, isLargeText && styles.stackedText, !isLast && styles.spacedText]}>
         <View>
           <AppText preset="overline" color={color}>
             {era.date}
@@ -57,6 +61,8 @@ export function Timeline({ items }) {
 }
 
 const styles = StyleSheet.create({
+  stackedEra: { gap: SPACING.small },
+  stackedText: { flex: undefined },
   era: { flexDirection: 'row', gap: SPACING.medium },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, opacity: 0.35 },

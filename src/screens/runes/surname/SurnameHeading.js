@@ -14,7 +14,7 @@ export function SurnameHeading({ surname: { fullName, runes, childType, parentNa
         {fullName}
       </AppText>
       {runes && (
-        <SpelledRunes script="younger" size={26}>
+        <SpelledRunes script="younger" size={26} maxFontSizeMultiplier={1}>
           {runes}
         </SpelledRunes>
       )}

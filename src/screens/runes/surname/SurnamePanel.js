@@ -51,7 +51,7 @@ export function SurnamePanel() {
         name="givenName"
         roleName="childType"
         label="Given name"
-        placeholder="Your own, or a Norse one"
+        placeholder="Any name"
         nameEntries={nameEntries}
       />
       <NameField
@@ -59,7 +59,7 @@ export function SurnamePanel() {
         name="parentName"
         roleName="parentType"
         label="Parent’s name"
-        placeholder="Such as Haraldr or Helga"
+        placeholder="Such as Helga"
         nameEntries={nameEntries}
       />
       <ActionRow>

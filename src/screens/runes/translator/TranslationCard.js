@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginRight: -SPACING.medium,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.small },
   output: { justifyContent: 'center', minHeight: 84, marginBottom: SPACING.medium },
   placeholder: { alignItems: 'center', gap: SPACING.tiny },
   sample: { opacity: 0.5 },
