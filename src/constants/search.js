@@ -29,5 +29,5 @@ export const FOLDED_LETTERS = { þ: 'th', ð: 'd', æ: 'ae', ø: 'o', œ: 'oe', 
 // Words that people add to a reference, as in "the havamal stanza 77".
 export const REFERENCE_FILLER_WORDS = ['the', 'stanza', 'verse', 'chapter', 'st', 'ch', 'v'];
 
-export const SEARCH_PROMPT = 'Search lore, runes and notes';
+export const SEARCH_PROMPT = 'Search everything';
 export const SUGGESTED_QUERIES = ['Odin', 'Hávamál 77', 'Yggdrasil', 'friend', 'Yule', 'Algiz'];
