@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { readSharedImageWidth } from './readSharedImageWidth.js';
 import { testInBrowser } from './testInBrowser.js';
 import {
   openSearchResult,
@@ -78,13 +79,7 @@ testInBrowser('shares a stanza as a PNG at least 1080 px wide', async (page) => 
   await pressButton(page, /^Stanza 77/);
   await pressButton(page, 'Share as image');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share image'),
-  ]);
-
-  const [pngHeader] = await (await download.createReadStream()).toArray();
-  assert.ok(pngHeader.readUInt32BE(16) >= 1080);
+  assert.ok((await readSharedImageWidth(page)) >= 1080);
 });
 
 testInBrowser('opens exactly at a stanza in the middle of a long chapter', async (page) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import fs from 'node:fs';
 
+import { readSharedImageWidth } from './readSharedImageWidth.js';
 import { testInBrowser } from './testInBrowser.js';
 import {
   fillField,
@@ -9,8 +9,6 @@ import {
   pressControl,
   waitForText,
 } from '../../scripts/browser/pageActions.js';
-
-const PNG_WIDTH_OFFSET = 16;
 
 testInBrowser('writes, copies and shares a phrase in Ogham', async (page) => {
   await openTab(page, 'Runes');
@@ -23,11 +21,7 @@ testInBrowser('writes, copies and shares a phrase in Ogham', async (page) => {
   assert.equal(await page.evaluate('navigator.clipboard.readText()'), '᚛ᚐ\u1680ᚁ᚜');
 
   await pressButton(page, 'Share');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share image'),
-  ]);
-  assert.ok(fs.readFileSync(await download.path()).readUInt32BE(PNG_WIDTH_OFFSET) >= 1080);
+  assert.ok((await readSharedImageWidth(page)) >= 1080);
 });
 
 testInBrowser('saves a surname and reopens it from Favourites', async (page) => {
